@@ -1,0 +1,63 @@
+const LIGHT_PALETTE = {
+  screenBackground: "#F3F6F4",
+  cardBackground: "#FFFFFF",
+  controlBackground: "#E7EDE9",
+  emphasisBackground: "#12201A",
+  emphasisControl: "#333F3A",
+  onEmphasis: "#FFFFFF",
+  onEmphasisSecondary: "#C3CEC8",
+  onEmphasisBrand: "#3DD9A1",
+  onEmphasisWarning: "#F7B955",
+  textPrimary: "#12201A",
+  textSecondary: "#526259",
+  outline: "#D5DED8",
+  brand: "#00704F",
+  onBrand: "#FFFFFF",
+  brandBackground: "#DDF1E8",
+  warningText: "#8A4B00",
+  warningBackground: "#FCEFD8",
+  dangerText: "#B3261E",
+  dangerBackground: "#FBE7E5",
+  scrim: "#00000080",
+  walk: "#00805A",
+  run: "#C2410C",
+  bike: "#0B74B8",
+  vehicle: "#C4204B",
+  train: "#6D3FD1",
+  plane: "#8A6500",
+};
+
+export type ColorToken = keyof typeof LIGHT_PALETTE;
+export type Palette = Record<ColorToken, string>;
+export type PaletteName = "light" | "dark";
+
+const DARK_PALETTE: Palette = {
+  screenBackground: "#0E1412",
+  cardBackground: "#17201C",
+  controlBackground: "#222D28",
+  emphasisBackground: "#1D2A24",
+  emphasisControl: "#36433D",
+  onEmphasis: "#F1F6F3",
+  onEmphasisSecondary: "#C3CEC8",
+  onEmphasisBrand: "#3DD9A1",
+  onEmphasisWarning: "#F7B955",
+  textPrimary: "#F1F6F3",
+  textSecondary: "#A9B8B0",
+  outline: "#2F3C36",
+  brand: "#3DD9A1",
+  onBrand: "#04261A",
+  brandBackground: "#123529",
+  warningText: "#F7B955",
+  warningBackground: "#3A2A0E",
+  dangerText: "#FF8A80",
+  dangerBackground: "#3D1815",
+  scrim: "#000000A6",
+  walk: "#3DD9A1",
+  run: "#FF9A62",
+  bike: "#5CB8F5",
+  vehicle: "#FF7594",
+  train: "#B197FC",
+  plane: "#EFC94C",
+};
+
+export const PALETTES: Record<PaletteName, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

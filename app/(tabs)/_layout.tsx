@@ -1,0 +1,13 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+
+import { TabBar } from "@/components/root/tab-bar";
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps, type TextStyle } from "react-native";
+
+import type { ColorToken } from "@/constants/palettes";
+import {
+  type FontWeight,
+  TEXT_VARIANTS,
+  type TextVariant,
+  TYPEFACES,
+} from "@/constants/typography";
+import { useAppearance } from "@/hooks/use-appearance";
+import { detectScript } from "@/lib/i18n/script-detection";
+
+const SYSTEM_FONT_WEIGHTS = { regular: "400", semibold: "600", bold: "700" } as const;
+
+interface TextAppearance {
+  variant?: TextVariant;
+  color?: ColorToken;
+  weight?: FontWeight;
+  /** Uses tabular figures, so that a changing number keeps its width. */
+  isNumeric?: boolean;
+  isCentered?: boolean;
+}
+
+/** The font follows the script of `text`, or of the app language when `text` is null. */
+export function useTextStyle(
+  text: string | null,
+  { variant = "body", color = "textPrimary", weight, isNumeric, isCentered }: TextAppearance,
+): TextStyle {
+  const { palette, direction, script } = useAppearance();
+  const typeface = TYPEFACES[text === null ? script : detectScript(text, script)];
+  const fontWeight = weight ?? TEXT_VARIANTS[variant].weight;
+  const { fontSize } = TEXT_VARIANTS[variant];
+  return {
+    ...(typeface.families
+      ? { fontFamily: typeface.families[fontWeight] }
+      : { fontWeight: SYSTEM_FONT_WEIGHTS[fontWeight] }),
+    fontSize,
+    lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
+    color: palette[color],
+    writingDirection: direction,
+    textAlign: isCentered ? "center" : undefined,
+    fontVariant: isNumeric ? ["tabular-nums"] : undefined,
+  };
+}
+
+/** The only text component: it sets the font, the line height and the direction. */
+export function AppText({
+  variant,
+  color,
+  weight,
+  isNumeric,
+  isCentered,
+  style,
+  ...textProps
+}: TextAppearance & TextProps): ReactElement {
+  const text = typeof textProps.children === "string" ? textProps.children : null;
+  const textStyle = useTextStyle(text, { variant, color, weight, isNumeric, isCentered });
+  return <Text {...textProps} style={[textStyle, style]} />;
+}

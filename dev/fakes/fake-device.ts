@@ -1,0 +1,69 @@
+import type { DeviceServices } from "@/lib/services/device-services";
+import type { SqlJsStatic } from "sql.js";
+
+import { createFakeAppLifecycle, type FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
+import { createFakeClock, type FakeClock } from "@/dev/fakes/fake-clock";
+import type { FakeHardware } from "@/dev/fakes/fake-hardware";
+import {
+  createFakeLocationProvider,
+  type FakeLocationProvider,
+} from "@/dev/fakes/fake-location-provider";
+import {
+  createFakeNotificationService,
+  type FakeNotificationService,
+} from "@/dev/fakes/fake-notification-service";
+import { createFakeProcess } from "@/dev/fakes/fake-process";
+import {
+  createFakeSystemSettings,
+  type FakeSystemSettings,
+} from "@/dev/fakes/fake-system-settings";
+import { createFakeTileSource, type FakeTileSource } from "@/dev/fakes/fake-tile-source";
+import { createMemoryFileService, type MemoryFileService } from "@/dev/fakes/memory-file-service";
+import {
+  createMemoryKeyValueStore,
+  type MemoryKeyValueStore,
+} from "@/dev/fakes/memory-key-value-store";
+import { createMemorySqlDatabase, type MemorySqlDatabase } from "@/dev/fakes/memory-sql-database";
+
+/** A phone for the dev entry, the tests and the benchmarks. */
+export interface FakeDevice extends DeviceServices {
+  appLifecycle: FakeAppLifecycle;
+  clock: FakeClock;
+  fileService: MemoryFileService;
+  keyValueStore: MemoryKeyValueStore;
+  locationProvider: FakeLocationProvider;
+  notificationService: FakeNotificationService;
+  sqlDatabase: MemorySqlDatabase;
+  systemSettings: FakeSystemSettings;
+  tileSource: FakeTileSource;
+  hardware: FakeHardware;
+  killProcess(): void;
+}
+
+export interface DeviceSnapshot {
+  nowMs: number;
+  databaseBytes?: Uint8Array;
+  keyValueItems?: Map<string, string>;
+}
+
+export function createFakeDevice(sqlJs: SqlJsStatic, snapshot: DeviceSnapshot): FakeDevice {
+  const hardware: FakeHardware = { batteryPercent: 80, isDiskFull: false, isOnline: true };
+  const appProcess = createFakeProcess();
+  const appLifecycle = createFakeAppLifecycle(appProcess);
+  const clock = createFakeClock(appProcess, appLifecycle, snapshot.nowMs);
+  return {
+    appLifecycle,
+    batteryMonitor: { getLevelPercent: async () => hardware.batteryPercent },
+    clock,
+    fileService: createMemoryFileService(hardware),
+    haptics: { playFeedback: () => undefined },
+    keyValueStore: createMemoryKeyValueStore(hardware, snapshot.keyValueItems),
+    locationProvider: createFakeLocationProvider(appProcess, appLifecycle),
+    notificationService: createFakeNotificationService(appProcess),
+    sqlDatabase: createMemorySqlDatabase(sqlJs, hardware, snapshot.databaseBytes),
+    systemSettings: createFakeSystemSettings(),
+    tileSource: createFakeTileSource(hardware),
+    hardware,
+    killProcess: appProcess.kill,
+  };
+}

@@ -1,0 +1,63 @@
+import { AppRoot } from "@/components/root/app-root";
+import { PALETTES } from "@/constants/palettes";
+import { LANGUAGE_PROFILES, type TextDirection } from "@/lib/i18n/languages";
+import type { RuntimeLoader } from "@/lib/runtime/runtime-loader";
+import type { Settings } from "@/lib/settings/settings-schema";
+import { observeStore } from "@/lib/store/observe-store";
+import { format } from "date-fns";
+import { type CSSProperties, memo, type ReactElement, useEffect, useState } from "react";
+import { useColorScheme, View } from "react-native";
+
+import type { DevSession } from "@/dev/preview/dev-session";
+import { usePollingRender } from "@/dev/preview/use-polling-render";
+
+function useObservedSettings({ loadRuntime }: RuntimeLoader): Settings | null {
+  const [settings, setSettings] = useState<Settings | null>(null);
+  useEffect(() => {
+    loadRuntime().then(
+      ({ store }) => observeStore(store, (state) => state.settings, setSettings),
+      () => setSettings(null),
+    );
+  }, [loadRuntime]);
+  return settings;
+}
+
+/** react-native-web mirrors by the `dir` attribute of a view, which React Native's types lack. */
+const DirectedApp = memo(function DirectedApp(props: {
+  runtimeLoader: RuntimeLoader;
+  direction: TextDirection;
+}): ReactElement {
+  return (
+    <View testID="app" style={{ flex: 1 }} {...{ dir: props.direction }}>
+      <AppRoot runtimeLoader={props.runtimeLoader} />
+    </View>
+  );
+});
+
+export function PhoneFrame({ session }: { session: DevSession }): ReactElement {
+  usePollingRender();
+  const { device, runtimeLoader, launchCount, fontScale } = session;
+  const { language = "en", theme = "system" } = useObservedSettings(runtimeLoader) ?? {};
+  const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
+  const { direction } = LANGUAGE_PROFILES[language];
+  const style = {
+    color: PALETTES[theme === "system" ? systemTheme : theme].textPrimary,
+    "--font-scale": fontScale,
+  };
+  return (
+    <main className="phone" dir={direction} lang={language} style={style as CSSProperties}>
+      <DirectedApp key={launchCount} runtimeLoader={runtimeLoader} direction={direction} />
+      <div className="status-bar" aria-hidden>
+        <span>{format(device.clock.getNowMs(), "HH:mm")}</span>
+        <span
+          className="battery"
+          style={{ backgroundSize: `${device.hardware.batteryPercent}% 100%` }}
+        />
+      </div>
+      <div className="home-indicator" />
+      {device.appLifecycle.getState() === "background" && (
+        <div className="background-cover">In the background</div>
+      )}
+    </main>
+  );
+}

@@ -1,0 +1,36 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import { RuntimeProvider } from "@/components/root/runtime-provider";
+
+/** Runs pending promises and timers, and the renders that they cause. */
+export function flushUpdates(durationMs = 50) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the real routes of app/ on the fixture's runtime. It switches Jest to fake timers. */
+export async function renderApp(fixture, initialUrl = "/") {
+  const { runtime } = fixture;
+  const wrapper = ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>;
+  const result = renderRouter("./app", { initialUrl, wrapper });
+  await flushUpdates();
+  return result;
+}
+
+export async function pressControl(name, role = "button") {
+  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  await flushUpdates();
+  // A screen that the press opened starts its queries only after the first flush has rendered it.
+  await flushUpdates();
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Runs an event of the fake phone while screens are mounted. */
+export async function runDeviceEvent(emitEvent) {
+  await act(async () => emitEvent());
+  await flushUpdates();
+}

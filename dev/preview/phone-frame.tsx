@@ -5,10 +5,11 @@ import type { RuntimeLoader } from "@/lib/runtime/runtime-loader";
 import type { Settings } from "@/lib/settings/settings-schema";
 import { observeStore } from "@/lib/store/observe-store";
 import { format } from "date-fns";
-import { type CSSProperties, memo, type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 import { useColorScheme, View } from "react-native";
 
 import type { DevSession } from "@/dev/preview/dev-session";
+import { emulateFontScale } from "@/dev/preview/font-scale";
 import { usePollingRender } from "@/dev/preview/use-polling-render";
 
 function useObservedSettings({ loadRuntime }: RuntimeLoader): Settings | null {
@@ -40,12 +41,10 @@ export function PhoneFrame({ session }: { session: DevSession }): ReactElement {
   const { language = "en", theme = "system" } = useObservedSettings(runtimeLoader) ?? {};
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
   const { direction } = LANGUAGE_PROFILES[language];
-  const style = {
-    color: PALETTES[theme === "system" ? systemTheme : theme].textPrimary,
-    "--font-scale": fontScale,
-  };
+  const color = PALETTES[theme === "system" ? systemTheme : theme].textPrimary;
+  useEffect(() => emulateFontScale(fontScale), [fontScale]);
   return (
-    <main className="phone" dir={direction} lang={language} style={style as CSSProperties}>
+    <main className="phone" dir={direction} lang={language} style={{ color }}>
       <DirectedApp key={launchCount} runtimeLoader={runtimeLoader} direction={direction} />
       <div className="status-bar" aria-hidden>
         <span>{format(device.clock.getNowMs(), "HH:mm")}</span>

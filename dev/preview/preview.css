@@ -33,12 +33,6 @@ body > div[style*="safe-area-inset"] {
   scrollbar-width: none;
 }
 
-/* Emulates the system font scale. Text has an inline line height; icons do not. */
-.phone :is(div, h1)[style*="line-height"],
-.phone :is(input, textarea) {
-  zoom: var(--font-scale);
-}
-
 .background-cover {
   position: absolute;
   inset: 0;

@@ -2,6 +2,7 @@ import type { DeviceServices } from "@/lib/services/device-services";
 import type { SqlJsStatic } from "sql.js";
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
+import { createFakeAuthenticator, type FakeAuthenticator } from "@/dev/fakes/fake-authenticator";
 import { createFakeClock, type FakeClock } from "@/dev/fakes/fake-clock";
 import type { FakeHardware } from "@/dev/fakes/fake-hardware";
 import {
@@ -28,6 +29,7 @@ import { createMemorySqlDatabase, type MemorySqlDatabase } from "@/dev/fakes/mem
 /** A phone for the dev entry, the tests and the benchmarks. */
 export interface FakeDevice extends DeviceServices {
   appLifecycle: FakeAppLifecycle;
+  authenticator: FakeAuthenticator;
   clock: FakeClock;
   fileService: MemoryFileService;
   keyValueStore: MemoryKeyValueStore;
@@ -53,6 +55,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic, snapshot: DeviceSnapshot): 
   const clock = createFakeClock(appProcess, appLifecycle, snapshot.nowMs);
   return {
     appLifecycle,
+    authenticator: createFakeAuthenticator(),
     batteryMonitor: { getLevelPercent: async () => hardware.batteryPercent },
     clock,
     fileService: createMemoryFileService(hardware),

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { createExpoAuthenticator } from "@/lib/device/expo-authenticator";
 import { createExpoBatteryMonitor } from "@/lib/device/expo-battery-monitor";
 import { createExpoFileService } from "@/lib/device/expo-file-service";
 import { createExpoHaptics } from "@/lib/device/expo-haptics";
@@ -15,6 +16,7 @@ import type { DeviceServices } from "@/lib/services/device-services";
 export function createDeviceServices(): DeviceServices {
   return {
     appLifecycle: createNativeAppLifecycle(),
+    authenticator: createExpoAuthenticator(),
     batteryMonitor: createExpoBatteryMonitor(),
     clock: createSystemClock(),
     fileService: createExpoFileService(),

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "@/lib/services/app-lifecycle";
+import type { Authenticator } from "@/lib/services/authenticator";
 import type { BatteryMonitor } from "@/lib/services/battery-monitor";
 import type { Clock } from "@/lib/services/clock";
 import type { FileService } from "@/lib/services/file-service";
@@ -13,6 +14,7 @@ import type { TileSource } from "@/lib/services/tile-source";
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface DeviceServices {
   appLifecycle: AppLifecycle;
+  authenticator: Authenticator;
   batteryMonitor: BatteryMonitor;
   clock: Clock;
   fileService: FileService;

@@ -5,6 +5,8 @@ import { View } from "react-native";
 /** Registers an open sheet and returns the function that unregisters it. */
 export const SheetRegistryContext = createContext<() => () => void>(() => () => undefined);
 
+export const HasOpenSheetContext = createContext(false);
+
 /** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
@@ -16,7 +18,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     <SheetRegistryContext value={registerOpenSheet}>
       <PortalProvider>
         <View collapsable={false} aria-hidden={openSheetCount > 0} className="flex-1">
-          {children}
+          <HasOpenSheetContext value={openSheetCount > 0}>{children}</HasOpenSheetContext>
         </View>
       </PortalProvider>
     </SheetRegistryContext>

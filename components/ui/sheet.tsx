@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { type ReactElement, type ReactNode, useContext, useEffect } from "react";
+import { type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -80,15 +80,16 @@ export function Sheet(sheetProps: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useContext(SheetRegistryContext);
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => registerOpenSheet(), [registerOpenSheet]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

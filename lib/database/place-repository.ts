@@ -73,9 +73,13 @@ export async function deletePlaceIfUnused(
 export async function findContainingPlace(
   database: SqlDatabase,
   coordinate: Coordinate,
+  excludedPlaceId?: string,
 ): Promise<Place | null> {
   const candidates = await listPlacesInLatitudeBand(database, coordinate.lat, MAX_RADIUS_DEGREES);
-  return selectContainingPlace(candidates, coordinate);
+  return selectContainingPlace(
+    candidates.filter(({ id }) => id !== excludedPlaceId),
+    coordinate,
+  );
 }
 
 export function listPlacesByCategory(

@@ -14,6 +14,7 @@ export interface Quantity {
 
 export interface QuantityFormatter {
   formatDecimal(value: number, fractionDigits?: number): string;
+  formatTwoDigits(value: number): string;
   formatPercent(percent: number): string;
   formatQuantity(quantity: Quantity): string;
   /** In meters or feet. */
@@ -79,6 +80,7 @@ export function createQuantityFormatter(
 
   return {
     formatDecimal,
+    formatTwoDigits,
     formatQuantity,
     getShortLength,
     getLongLength,

@@ -35,23 +35,25 @@ async function completeLastTrip(transaction: SqlDatabase, lineId: string): Promi
   await setTripEndPlace(transaction, trip.id, place?.id ?? null);
 }
 
-/** Closes the line that an earlier process left open: at its last fix, or at a later Pause. */
+/** Ends an open line as killed: at its last fix, or at a later Pause. */
+export async function closeLineAtLastFix(transaction: SqlDatabase, line: Line): Promise<void> {
+  const pauses = await listLinePauses(transaction, line.id);
+  const lastFixMs = await findLastFixTime(transaction, line.id);
+  const endedAt = Math.max(lastFixMs ?? line.startedAt, pauses.at(-1)?.startAt ?? line.startedAt);
+  await replacePauses(
+    transaction,
+    line.id,
+    pauses.filter((pause) => pause.startAt < endedAt),
+  );
+  await completeOpenStay(transaction, line.id, endedAt);
+  await completeLastTrip(transaction, line.id);
+  await saveLine(transaction, { ...line, state: "ended", endedAt, endReason: "killed" });
+}
+
+/** Closes the line that an earlier process left open. */
 export async function closeInterruptedLine(database: Database): Promise<void> {
   const line = await findActiveLine(database);
-  if (line === null) return;
-  await database.runTransaction(async (transaction) => {
-    const pauses = await listLinePauses(transaction, line.id);
-    const lastFixMs = await findLastFixTime(transaction, line.id);
-    const endedAt = Math.max(lastFixMs ?? line.startedAt, pauses.at(-1)?.startAt ?? line.startedAt);
-    await replacePauses(
-      transaction,
-      line.id,
-      pauses.filter((pause) => pause.startAt < endedAt),
-    );
-    await completeOpenStay(transaction, line.id, endedAt);
-    await completeLastTrip(transaction, line.id);
-    await saveLine(transaction, { ...line, state: "ended", endedAt, endReason: "killed" });
-  });
+  if (line) await database.runTransaction((transaction) => closeLineAtLastFix(transaction, line));
 }
 
 /** Returns the latest line if it was killed and the user has not dismissed the notice about it. */

@@ -1,5 +1,5 @@
 import { listLinesInRange } from "@/lib/database/line-repository";
-import { listTripDistances, type TripDistance } from "@/lib/database/trip-repository";
+import { listTripDistances } from "@/lib/database/trip-repository";
 import type { Mode } from "@/lib/domain/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 import { type DayKey, getDayRange, getDayStartMs } from "@/lib/time/days";
@@ -12,7 +12,7 @@ export interface ModeDistance {
 /** The distance per mode, longest first, for each day that has a line. */
 export type DaySummaries = Partial<Record<DayKey, ModeDistance[]>>;
 
-function sumDistancesByMode(trips: readonly TripDistance[]): ModeDistance[] {
+export function sumDistancesByMode(trips: readonly ModeDistance[]): ModeDistance[] {
   const distancesM = new Map<Mode, number>();
   for (const { mode, distanceM } of trips)
     distancesM.set(mode, (distancesM.get(mode) ?? 0) + distanceM);

@@ -1,0 +1,95 @@
+/** Reads the staged content of one file back in time order. */
+import { readQueryPages } from "@/lib/database/import-staging";
+import type { RawFix } from "@/lib/domain/types";
+import type { TimelineRecord } from "@/lib/import/types";
+import type { SqlDatabase } from "@/lib/services/sql-database";
+
+/** The `trackId` of the pooled points of Timeline routes. */
+export const PATH_TRACK_ID = 0;
+const PAGE_FIX_COUNT = 250;
+
+const FIX_ARRAY_SQL = `json_group_array(json_object(
+  't', t, 'lat', lat, 'lon', lon, 'accuracyM', accuracyM, 'speedMps', speedMps, 'altitudeM', altitudeM
+))`;
+
+/** Both ends are times of points. */
+export interface PointSpan {
+  firstMs: number;
+  lastMs: number;
+}
+
+export interface StagedTrack {
+  trackId: number;
+  pointCount: number;
+  segments: PointSpan[];
+}
+
+export interface StagedRecord {
+  record: TimelineRecord;
+  /** For an activity, the distinct path points within its time, in order. */
+  pathFixes: RawFix[];
+}
+
+export function clearStagedSources(database: SqlDatabase): Promise<void> {
+  return database.executeScript("DELETE FROM staging.points; DELETE FROM staging.records;");
+}
+
+/**
+ * Tracks that cover more cells of about 100 m come first. Of two simultaneous tracks only the first
+ * is imported, which must be that of the carried phone and not of the tablet left at home.
+ */
+export async function* readStagedTracks(database: SqlDatabase): AsyncGenerator<StagedTrack, void> {
+  const pages = readQueryPages<{ trackId: number; pointCount: number; segmentsJson: string }>(
+    database,
+    `SELECT trackId, sum(pointCount) AS pointCount,
+       json_group_array(json_object('firstMs', firstMs, 'lastMs', lastMs)) AS segmentsJson
+     FROM (
+       SELECT trackId, min(t) AS firstMs, max(t) AS lastMs, count(*) AS pointCount,
+         count(DISTINCT CAST(lat * 1000 AS INTEGER) * 1000000 + CAST(lon * 1000 AS INTEGER)) AS cellCount
+       FROM staging.points WHERE trackId > ${PATH_TRACK_ID} GROUP BY trackId, segmentId
+     )
+     GROUP BY trackId ORDER BY sum(cellCount) DESC, sum(pointCount) DESC, trackId`,
+  );
+  for await (const rows of pages) {
+    for (const { segmentsJson, ...track } of rows)
+      yield { ...track, segments: JSON.parse(segmentsJson) };
+  }
+}
+
+/** Returns the first page of the track's points in `span`. Of points that share a time, it keeps the first. */
+export async function listStagedTrackFixes(
+  database: SqlDatabase,
+  trackId: number,
+  span: PointSpan,
+): Promise<RawFix[]> {
+  const [{ json }] = await database.queryRows<{ json: string }>(
+    `SELECT ${FIX_ARRAY_SQL} AS json FROM (
+       SELECT *, min(ordinal) FROM staging.points WHERE trackId = ? AND t BETWEEN ? AND ?
+       GROUP BY t ORDER BY t LIMIT ${PAGE_FIX_COUNT}
+     )`,
+    [trackId, span.firstMs, span.lastMs],
+  );
+  return JSON.parse(json);
+}
+
+/** Yields pages of records by start time. A visit precedes those nested in it. */
+export async function* readStagedRecords(
+  database: SqlDatabase,
+): AsyncGenerator<StagedRecord[], void> {
+  const pages = readQueryPages<{ json: string; pathJson: string }>(
+    database,
+    "SELECT * FROM staging.records ORDER BY startMs, isNested, endMs DESC, rowid",
+    `json, iif(kind = 'activity', (
+       SELECT ${FIX_ARRAY_SQL} FROM (
+         SELECT * FROM staging.points
+         WHERE trackId = ${PATH_TRACK_ID} AND t BETWEEN page.startMs AND page.endMs
+         GROUP BY t, lat, lon ORDER BY t, min(ordinal)
+       )
+     ), '[]') AS pathJson`,
+  );
+  for await (const rows of pages)
+    yield rows.map((row) => ({
+      record: JSON.parse(row.json),
+      pathFixes: JSON.parse(row.pathJson),
+    }));
+}

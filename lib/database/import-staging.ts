@@ -1,0 +1,123 @@
+/**
+ * The staging database of an import. SQLite unlinks its file on creation, so nothing in it
+ * survives the import or the process, and filling it needs no transaction on the history.
+ */
+import type {
+  Fix,
+  ImportBatch,
+  Line,
+  Pause,
+  Place,
+  RawFix,
+  Stay,
+  TimeRange,
+  Trip,
+} from "@/lib/domain/types";
+import type { SqlDatabase } from "@/lib/services/sql-database";
+
+const PAGE_ROW_COUNT = 200;
+
+const ATTACH_STAGING_SQL = `
+  ATTACH '' AS staging;
+
+  CREATE TABLE staging.points (
+    trackId, t, ordinal, segmentId, lat, lon, accuracyM, speedMps, altitudeM,
+    PRIMARY KEY (trackId, t, ordinal)
+  ) WITHOUT ROWID;
+  CREATE TABLE staging.records (kind, startMs, endMs, isNested, json);
+
+  CREATE TABLE staging.lines AS SELECT * FROM main.lines LIMIT 0;
+  CREATE TABLE staging.pauses AS SELECT * FROM main.pauses LIMIT 0;
+  CREATE TABLE staging.fixes AS SELECT * FROM main.fixes LIMIT 0;
+  CREATE TABLE staging.trips AS SELECT * FROM main.trips LIMIT 0;
+  CREATE TABLE staging.importBatches AS SELECT * FROM main.importBatches LIMIT 0;
+  CREATE TABLE staging.stays (id, lineId, arrivedAt, leftAt, lat, lon, name, category);
+
+  CREATE TABLE staging.places AS SELECT * FROM main.places LIMIT 0;
+  CREATE TABLE staging.stayLinks (placeId, stayRowIdsJson);
+  CREATE TABLE staging.endpointLinks (placeId, tripId, side, timeMs);
+`;
+
+/** The row type of each staging table. */
+export interface StagingRows {
+  /** `ordinal` is the position in the file. */
+  points: RawFix & { trackId: number; segmentId: number; ordinal: number };
+  records: TimeRange & { kind: string; isNested: boolean; json: string };
+  lines: Line;
+  pauses: Pause;
+  fixes: Fix;
+  trips: Trip;
+  importBatches: ImportBatch;
+  stays: Omit<Stay, "placeId" | "note" | "hidden"> & Pick<Place, "name" | "category">;
+  places: Place;
+  stayLinks: { placeId: string; stayRowIdsJson: string };
+  endpointLinks: { placeId: string; tripId: string; side: "start" | "end"; timeMs: number };
+}
+
+/** Collects rows, so that many cross to native code in one call. */
+export interface StagingWriter {
+  addRow<Table extends keyof StagingRows>(table: Table, row: StagingRows[Table]): void;
+  /** Writes the tables for which at least `minRowCount` rows have been collected. */
+  flushRows(minRowCount?: number): Promise<void>;
+}
+
+export async function runWithStaging<Result>(
+  database: SqlDatabase,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    await database.executeScript(ATTACH_STAGING_SQL);
+    return await work();
+  } finally {
+    await database.executeScript("DETACH staging");
+  }
+}
+
+async function insertRows(database: SqlDatabase, table: string, rows: object[]): Promise<void> {
+  const columns = Object.keys(rows[0]);
+  await database.runStatement(
+    `INSERT INTO staging.${table} (${columns.join()})
+     SELECT ${columns.map((column) => `value ->> '$.${column}'`).join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export function createStagingWriter(database: SqlDatabase): StagingWriter {
+  const rowsByTable = new Map<string, object[]>();
+  return {
+    addRow(table, row) {
+      const rows = rowsByTable.get(table);
+      if (rows) rows.push(row);
+      else rowsByTable.set(table, [row]);
+    },
+    async flushRows(minRowCount = 1) {
+      for (const [table, rows] of rowsByTable) {
+        if (rows.length < minRowCount) continue;
+        rowsByTable.delete(table);
+        await insertRows(database, table, rows);
+      }
+    },
+  };
+}
+
+/**
+ * Runs `querySql` once and yields its rows in pages, so that no statement stays open between
+ * them. `columnsSql` selects from a page, whose alias is `page`. Only one query can be read at a time.
+ */
+export async function* readQueryPages<Row>(
+  database: SqlDatabase,
+  querySql: string,
+  columnsSql = "*",
+): AsyncGenerator<Row[], void> {
+  await database.executeScript(
+    `DROP TABLE IF EXISTS staging.queryResult; CREATE TABLE staging.queryResult AS ${querySql}`,
+  );
+  for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
+    const rows = await database.queryRows<Row>(
+      `SELECT ${columnsSql} FROM staging.queryResult AS page WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`,
+      [offset],
+    );
+    yield rows;
+    if (rows.length < PAGE_ROW_COUNT) return;
+  }
+}

@@ -1,0 +1,81 @@
+import type { Coordinate, RawFix, TimeRange, TripMetrics } from "@/lib/domain/types";
+import { computeDistanceM } from "@/lib/geo/distance";
+import type { ActivityRecord } from "@/lib/import/types";
+import { guessModeFromAverageSpeed } from "@/lib/segmentation/mode-classification";
+import { MINUTE_MS, SECOND_MS } from "@/lib/time/durations";
+
+/** Path times are rounded to the minute, which would double a speed measured over one minute. */
+const MIN_SPEED_INTERVAL_MS = 4 * MINUTE_MS;
+
+export type LocatedActivity = ActivityRecord & { start: Coordinate; end: Coordinate };
+
+interface ActivityTrip {
+  metrics: TripMetrics;
+  routeFixes: RawFix[];
+}
+
+function listCumulativeDistancesM(route: readonly Coordinate[]): number[] {
+  let totalM = 0;
+  return route.map((coordinate, index) => {
+    if (index > 0) totalM += computeDistanceM(route[index - 1], coordinate);
+    return totalM;
+  });
+}
+
+/** The time lies strictly inside `range`, so that the fix is on the route of no neighboring trip. */
+function createWaypointFix(waypoint: Coordinate, range: TimeRange, fraction: number): RawFix {
+  const timeMs = range.startMs + Math.round((range.endMs - range.startMs) * fraction);
+  const t = Math.min(Math.max(timeMs, range.startMs + 1), range.endMs - 1);
+  return { t, ...waypoint, accuracyM: null, speedMps: null, altitudeM: null };
+}
+
+function computeMaxPathSpeedMps(pathFixes: readonly RawFix[]): number {
+  let maxSpeedMps = 0;
+  let intervalStart = pathFixes[0];
+  for (const fix of pathFixes) {
+    const elapsedMs = fix.t - intervalStart.t;
+    if (elapsedMs < MIN_SPEED_INTERVAL_MS) continue;
+    const speedMps = computeDistanceM(intervalStart, fix) / (elapsedMs / SECOND_MS);
+    maxSpeedMps = Math.max(maxSpeedMps, speedMps);
+    intervalStart = fix;
+  }
+  return maxSpeedMps;
+}
+
+/**
+ * Keeps the activity's own distance and mode, and derives them only where it has none. Its route is
+ * the more detailed of `pathFixes` and its waypoints, which get the times of a constant speed.
+ */
+export function buildActivityTrip(activity: LocatedActivity, pathFixes: RawFix[]): ActivityTrip {
+  const { startMs, endMs, start, end, waypoints } = activity;
+  const usesWaypoints = waypoints.length > pathFixes.length;
+  const distancesM = listCumulativeDistancesM([
+    start,
+    ...(usesWaypoints ? waypoints : pathFixes),
+    end,
+  ]);
+  const routeLengthM = distancesM[distancesM.length - 1];
+  const distanceM = activity.distanceM ?? routeLengthM;
+  const durationS = (endMs - startMs) / SECOND_MS;
+  const averageSpeedMps = distanceM / durationS;
+  return {
+    routeFixes: usesWaypoints
+      ? waypoints.map((waypoint, index) =>
+          createWaypointFix(waypoint, activity, distancesM[index + 1] / (routeLengthM || 1)),
+        )
+      : pathFixes,
+    metrics: {
+      startAt: startMs,
+      endAt: endMs,
+      startLat: start.lat,
+      startLon: start.lon,
+      endLat: end.lat,
+      endLon: end.lon,
+      distanceM,
+      movingS: Math.round(durationS),
+      maxSpeedMps: Math.max(averageSpeedMps, computeMaxPathSpeedMps(pathFixes)),
+      modeGuess: activity.mode ?? guessModeFromAverageSpeed(averageSpeedMps),
+      modeHint: null,
+    },
+  };
+}

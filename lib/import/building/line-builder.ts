@@ -1,0 +1,85 @@
+import { generateId } from "@/lib/domain/ids";
+import type { Coordinate, RawFix, TimeRange, Trip, TripMetrics } from "@/lib/domain/types";
+import type { ImportSession } from "@/lib/import/import-session";
+import type { PlaceLabel } from "@/lib/import/types";
+
+/** Stages one line. Stays, trips and pauses must be added in time order, which links trips to stays. */
+export interface LineBuilder {
+  addFixes(fixes: readonly RawFix[]): void;
+  addStay(range: TimeRange, center: Coordinate, label: PlaceLabel): void;
+  addTrip(metrics: TripMetrics): void;
+  addPause(range: TimeRange): void;
+  finishLine(range: TimeRange): void;
+}
+
+const INITIAL_TRIP_FIELDS = {
+  startPlaceId: null,
+  endPlaceId: null,
+  modeUser: null,
+  note: null,
+  hidden: false,
+  purpose: null,
+} satisfies Partial<Trip>;
+
+export function createLineBuilder({ writer, lineRanges, summary }: ImportSession): LineBuilder {
+  const lineId = generateId();
+  let nextFixId = 0;
+  let distanceM = 0;
+  let fromStayId: string | null = null;
+  /** Held back until it is known whether a stay follows. */
+  let pendingTrip: TripMetrics | null = null;
+
+  /** Ends the pending trip at `stayId`, where the next trip then starts. */
+  function markTripBoundary(stayId: string | null): void {
+    if (pendingTrip) {
+      const ids = { id: generateId(), lineId, fromStayId, toStayId: stayId };
+      writer.addRow("trips", { ...ids, ...pendingTrip, ...INITIAL_TRIP_FIELDS });
+    }
+    pendingTrip = null;
+    fromStayId = stayId;
+  }
+
+  return {
+    addFixes(fixes) {
+      for (const fix of fixes) {
+        writer.addRow("fixes", { lineId, id: nextFixId, ...fix });
+        nextFixId += 1;
+      }
+    },
+
+    addStay({ startMs: arrivedAt, endMs: leftAt }, { lat, lon }, label) {
+      const id = generateId();
+      markTripBoundary(id);
+      writer.addRow("stays", { id, lineId, arrivedAt, leftAt, lat, lon, ...label });
+    },
+
+    addTrip(metrics) {
+      if (pendingTrip) markTripBoundary(null);
+      pendingTrip = metrics;
+      distanceM += metrics.distanceM;
+    },
+
+    addPause({ startMs, endMs }) {
+      markTripBoundary(null);
+      writer.addRow("pauses", { lineId, startAt: startMs, endAt: endMs });
+    },
+
+    finishLine({ startMs, endMs }) {
+      markTripBoundary(null);
+      writer.addRow("lines", {
+        id: lineId,
+        startedAt: startMs,
+        endedAt: endMs,
+        state: "ended",
+        endReason: null,
+        distanceM,
+      });
+      lineRanges.addRange({ startMs, endMs });
+      summary.lineCount += 1;
+      summary.addedRange = {
+        startMs: Math.min(startMs, summary.addedRange?.startMs ?? startMs),
+        endMs: Math.max(endMs, summary.addedRange?.endMs ?? endMs),
+      };
+    },
+  };
+}

@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 process.env.TZ = process.env.TEST_TIME_ZONE ?? "Europe/Paris";
 
 const ES_MODULE_PACKAGES =
-  "standard-navigation|nativewind|@formatjs|@reduxjs|react-redux|immer|nanoid|@exodus";
+  "standard-navigation|nativewind|@formatjs|@reduxjs|react-redux|immer|nanoid|@exodus|flatqueue|lineclip";
 
 const sharedConfig = {
   moduleNameMapper: {

@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ModePicker } from "@/components/trip/mode-picker";
+import { ModeSuggestion } from "@/components/trip/mode-suggestion";
 import { PurposeControl } from "@/components/trip/purpose-control";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { NoteField } from "@/components/ui/note-field";
-import { MODE_ICONS } from "@/constants/icons";
 import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
 import { useHistoryEdits } from "@/hooks/use-history-edits";
 import type { Mode, ResolvedTrip } from "@/lib/domain/types";
@@ -18,7 +17,6 @@ export function TripEditor({ trip }: { trip: ResolvedTrip }): ReactElement {
   const { t } = useTranslation();
   const { editTrip } = useHistoryEdits();
   const playFeedback = useHapticFeedback();
-  const { suggestedMode } = trip;
 
   function selectMode(modeUser: Mode): void {
     playFeedback("selection");
@@ -35,17 +33,7 @@ export function TripEditor({ trip }: { trip: ResolvedTrip }): ReactElement {
       >
         <ModePicker value={trip.mode} onChange={selectMode} />
       </LabeledGroup>
-      {suggestedMode && (
-        <Banner
-          tone="brand"
-          icon={MODE_ICONS[suggestedMode]}
-          message={t(`trip.suggestion.${suggestedMode}`)}
-          actions={[
-            { label: t("common.no"), onPress: () => selectMode(trip.modeGuess) },
-            { label: t("common.yes"), onPress: () => selectMode(suggestedMode) },
-          ]}
-        />
-      )}
+      <ModeSuggestion trip={trip} onSelectMode={selectMode} />
       {trip.mode === "vehicle" && (
         <LabeledGroup label={t("trip.purpose.title")}>
           <PurposeControl

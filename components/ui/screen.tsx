@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 
 const SCREEN_MARGIN = 16;
 const CONTENT_GAP = 12;
-const KEYBOARD_CLEARANCE = 64;
+export const KEYBOARD_CLEARANCE = 64;
 
 interface ScreenProps {
   title: string;

@@ -4,8 +4,10 @@ import { renderRouter } from "expo-router/testing-library";
 import { RuntimeProvider } from "@/components/root/runtime-provider";
 
 /** Runs pending promises and timers, and the renders that they cause. */
-export function flushUpdates(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+export async function flushUpdates(durationMs = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // A screen that the first pass mounted starts its queries only now.
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Renders the real routes of app/ on the fixture's runtime. It switches Jest to fake timers. */
@@ -19,8 +21,6 @@ export async function renderApp(fixture, initialUrl = "/") {
 
 export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
-  await flushUpdates();
-  // A screen that the press opened starts its queries only after the first flush has rendered it.
   await flushUpdates();
 }
 

@@ -1,0 +1,41 @@
+import { openDatabaseSync } from "expo-sqlite";
+
+import { createExpoSqlDatabase } from "@/lib/device/expo-sql-database";
+
+const mockConnection = {
+  execSync: jest.fn(),
+  execAsync: jest.fn(),
+  runAsync: jest.fn(async () => ({ changes: 3 })),
+  getAllAsync: jest.fn(),
+};
+jest.mock("expo-sqlite", () => ({
+  defaultDatabaseDirectory: "/files/SQLite",
+  openDatabaseSync: jest.fn(() => mockConnection),
+}));
+
+test("opens one private connection for every statement", async () => {
+  const database = createExpoSqlDatabase();
+
+  await database.executeScript("BEGIN");
+  await database.queryRows("SELECT 1");
+
+  expect(openDatabaseSync.mock.calls).toEqual([["metromio.db", { useNewConnection: true }]]);
+});
+
+test("binds the parameters and returns the changed row count", async () => {
+  const changedRowCount = await createExpoSqlDatabase().runStatement(
+    "DELETE FROM lines WHERE id = ?",
+    ["a"],
+  );
+
+  expect(mockConnection.runAsync).toHaveBeenCalledWith("DELETE FROM lines WHERE id = ?", ["a"]);
+  expect(changedRowCount).toBe(3);
+});
+
+test("keeps temporary databases on disk, beside the database", async () => {
+  await createExpoSqlDatabase().queryRows("SELECT 1");
+
+  expect(mockConnection.execSync).toHaveBeenCalledWith(
+    "PRAGMA temp_store = FILE; PRAGMA temp_store_directory = '/files/SQLite'",
+  );
+});

@@ -1,6 +1,7 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { FileService, OutputFile, PickedFile } from "@/lib/services/file-service";
 
@@ -8,13 +9,29 @@ const OUTPUT_DIRECTORY_NAME = "exports";
 /** Where expo-document-picker puts its copies on both platforms. */
 const PICKER_DIRECTORY_NAME = "DocumentPicker";
 
+/** `delete` throws for a missing path, and the system can purge the cache at any time. */
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** iOS first copies a picked file to tmp/<bundle id>-Inbox, and expo-document-picker leaves it there. */
+function deleteSystemPickerCopies(): void {
+  if (Platform.OS !== "ios") return;
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, "tmp");
+  if (!temporaryDirectory.exists) return;
+  for (const entry of temporaryDirectory.list()) {
+    if (entry instanceof Directory && entry.name.endsWith("-Inbox"))
+      entry.list().forEach(deleteIfPresent);
+  }
+}
+
 function wrapPickedAsset({ name, uri }: DocumentPickerAsset): PickedFile {
   const file = new File(uri);
   return {
     name,
     sizeBytes: file.size,
     openReader: () => file.open(FileMode.ReadOnly),
-    deleteCopy: () => file.delete(),
+    deleteCopy: () => deleteIfPresent(file),
   };
 }
 
@@ -23,15 +40,22 @@ function createOutputFile(fileName: string): OutputFile {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
   const encoder = new TextEncoder();
+  let isOpen = true;
+
+  function closeHandle(): void {
+    if (isOpen) handle.close();
+    isOpen = false;
+  }
+
   return {
     appendText: (text) => handle.writeBytes(encoder.encode(text)),
-    shareFile(mimeType) {
-      handle.close();
-      return shareAsync(file.uri, { mimeType });
+    async shareFile(mimeType) {
+      closeHandle();
+      await shareAsync(file.uri, { mimeType });
     },
     discardFile() {
-      handle.close();
-      file.delete();
+      closeHandle();
+      deleteIfPresent(file);
     },
   };
 }
@@ -46,13 +70,13 @@ export function createExpoFileService(): FileService {
         multiple: allowsMultiple,
         copyToCacheDirectory: true,
       });
+      deleteSystemPickerCopies();
       return assets?.map(wrapPickedAsset) ?? [];
     },
     async clearTemporaryFiles() {
-      for (const directoryName of [OUTPUT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-        const directory = new Directory(Paths.cache, directoryName);
-        if (directory.exists) directory.delete();
-      }
+      for (const directoryName of [OUTPUT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME])
+        deleteIfPresent(new Directory(Paths.cache, directoryName));
+      deleteSystemPickerCopies();
     },
   };
 }

@@ -9,6 +9,7 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   openReader(): ByteReader;
+  /** Does nothing if the copy is already gone. */
   deleteCopy(): void;
 }
 
@@ -16,7 +17,7 @@ export interface PickedFile {
 export interface OutputFile {
   /** Appends `text` as UTF-8. */
   appendText(text: string): void;
-  /** Closes the file and opens the share sheet. It also resolves when the user cancels. */
+  /** Closes the file and opens the share sheet. It can be repeated, and also resolves on cancel. */
   shareFile(mimeType: string): Promise<void>;
   /** Closes and deletes the file. */
   discardFile(): void;

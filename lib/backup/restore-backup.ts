@@ -1,0 +1,89 @@
+import { dequal } from "dequal";
+
+import { type BackupSettings, ROW_SCHEMAS } from "@/lib/backup/backup-format";
+import type { BackupBatch } from "@/lib/backup/batch-validator";
+import { type BackupSummary, readBackup } from "@/lib/backup/read-backup";
+import { insertFixTuples, insertTableRows } from "@/lib/database/backup-repository";
+import { deleteAllRows, truncateWriteAheadLog } from "@/lib/database/history-tables";
+import { findActiveLine } from "@/lib/database/line-repository";
+import { rewriteHistory } from "@/lib/deletion/rewrite-history";
+import type { TaskMonitor } from "@/lib/files/task-monitor";
+import { logError } from "@/lib/logging/log-error";
+import { closeLineAtLastFix } from "@/lib/recording/interrupted-line";
+import type { PickedFile } from "@/lib/services/file-service";
+import type { SqlDatabase } from "@/lib/services/sql-database";
+import type { AppThunk } from "@/lib/store/create-store";
+import { changeSettings } from "@/lib/store/settings-slice";
+
+type GuardedSetting = "lockOn" | "streetMapOn";
+
+export interface BackupInspection extends BackupSummary {
+  /** Settings that are on in the backup and will be off on this device. */
+  withheldSettings: GuardedSetting[];
+}
+
+function listWithheldSettings(settings: BackupSettings): AppThunk<Promise<GuardedSetting[]>> {
+  return async (_dispatch, getState, { services }) => {
+    const withheldSettings: GuardedSetting[] = [];
+    if (settings.lockOn && !(await services.authenticator.hasScreenLock()))
+      withheldSettings.push("lockOn");
+    if (settings.streetMapOn && !getState().settings.streetMapConsented)
+      withheldSettings.push("streetMapOn");
+    return withheldSettings;
+  };
+}
+
+function restoreSettings(settings: BackupSettings): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const changes = { ...settings };
+    for (const setting of await dispatch(listWithheldSettings(settings))) changes[setting] = false;
+    await dispatch(changeSettings(changes));
+  };
+}
+
+function insertBatch(transaction: SqlDatabase, batch: BackupBatch): Promise<void> {
+  if (batch.table === "fixes") return insertFixTuples(transaction, batch.lineId, batch.rows);
+  const columns = Object.keys(ROW_SCHEMAS[batch.table].shape);
+  return insertTableRows(transaction, batch.table, columns, batch.rows);
+}
+
+/** Validates all of `file` and describes it, without changing anything. */
+export function inspectBackup(
+  file: PickedFile,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<BackupInspection>> {
+  return async (dispatch) => {
+    const summary = await readBackup(file, monitor);
+    return { ...summary, withheldSettings: await dispatch(listWithheldSettings(summary.settings)) };
+  };
+}
+
+/** Replaces the history and the settings with those of `file`. If it rejects, both are unchanged. */
+export function restoreBackup(
+  file: PickedFile,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
+    const previousSettings = getState().settings;
+
+    async function replaceContents(transaction: SqlDatabase): Promise<void> {
+      await deleteAllRows(transaction);
+      const summary = await readBackup(file, monitor, (batch) => insertBatch(transaction, batch));
+      // A backup made during a recording holds an active line, which must not resume by itself.
+      const activeLine = await findActiveLine(transaction);
+      if (activeLine) await closeLineAtLastFix(transaction, activeLine);
+      // The settings are not in SQLite. Written last, a failure here still rolls the history back.
+      await dispatch(restoreSettings(summary.settings));
+    }
+
+    try {
+      await dispatch(rewriteHistory(replaceContents));
+    } catch (error) {
+      if (!dequal(getState().settings, previousSettings))
+        await dispatch(changeSettings(previousSettings)).catch(logError);
+      throw error;
+    } finally {
+      await truncateWriteAheadLog(database).catch(logError);
+    }
+  };
+}

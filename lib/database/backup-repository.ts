@@ -1,0 +1,94 @@
+import type { Database } from "@/lib/database/database";
+import type { FixTuple } from "@/lib/database/fix-pages";
+import { HISTORY_TABLES, RECORD_TABLES, type RecordTable } from "@/lib/database/history-tables";
+import { generateId } from "@/lib/domain/ids";
+import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
+
+const PAGE_ROW_COUNT = 200;
+
+export type TableRow = Record<string, SqlValue>;
+
+interface FixExtent {
+  lineId: string;
+  firstMs: number;
+  lastMs: number;
+}
+
+/** The history at one instant, which stays readable while a recording writes. */
+export interface HistorySnapshot {
+  rowCount: number;
+  /** A recording only appends fixes, so their time bounds stand in for a copy of them. */
+  fixExtents: FixExtent[];
+  readRowPages(table: RecordTable): AsyncIterable<TableRow[]>;
+  releaseTables(): Promise<void>;
+}
+
+const ROW_COUNT_SQL = `SELECT ${HISTORY_TABLES.map((table) => `(SELECT count(*) FROM ${table})`).join(" + ")} AS rowCount`;
+
+const FIX_EXTENTS_SQL = `
+  SELECT
+    id AS lineId,
+    (SELECT min(t) FROM fixes WHERE lineId = lines.id) AS firstMs,
+    (SELECT max(t) FROM fixes WHERE lineId = lines.id) AS lastMs
+  FROM lines WHERE firstMs IS NOT NULL ORDER BY id`;
+
+/** Copies every table but `fixes` to a temporary table. The caller must call `releaseTables`. */
+export function createHistorySnapshot(database: Database): Promise<HistorySnapshot> {
+  const snapshotId = generateId();
+  const getCopyName = (table: RecordTable): string => `temp.${table}_${snapshotId}`;
+
+  async function* readRowPages(table: RecordTable): AsyncGenerator<TableRow[], void> {
+    // CREATE TABLE AS numbers its rows consecutively from 1.
+    for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
+      const rows = await database.queryRows<TableRow>(
+        `SELECT * FROM ${getCopyName(table)} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`,
+        [offset],
+      );
+      if (rows.length === 0) return;
+      yield rows;
+    }
+  }
+
+  async function releaseTables(): Promise<void> {
+    for (const table of RECORD_TABLES)
+      await database.executeScript(`DROP TABLE ${getCopyName(table)}`);
+  }
+
+  return database.runTransaction(async (transaction) => {
+    for (const table of RECORD_TABLES)
+      await transaction.executeScript(
+        `CREATE TABLE ${getCopyName(table)} AS SELECT * FROM ${table}`,
+      );
+    const [{ rowCount }] = await transaction.queryRows<{ rowCount: number }>(ROW_COUNT_SQL);
+    const fixExtents = await transaction.queryRows<FixExtent>(FIX_EXTENTS_SQL);
+    return { rowCount, fixExtents, readRowPages, releaseTables };
+  });
+}
+
+/** Inserts `rows` in one call. `columns` must come from code, never from a file. */
+export async function insertTableRows(
+  transaction: SqlDatabase,
+  table: RecordTable,
+  columns: readonly string[],
+  rows: readonly TableRow[],
+): Promise<void> {
+  await transaction.runStatement(
+    `INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** Unlike `insertFixes`, this keeps each fix's id. */
+export async function insertFixTuples(
+  transaction: SqlDatabase,
+  lineId: string,
+  tuples: readonly FixTuple[],
+): Promise<void> {
+  await transaction.runStatement(
+    `INSERT INTO fixes (lineId, t, id, lat, lon, accuracyM, speedMps, altitudeM)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    [lineId, JSON.stringify(tuples)],
+  );
+}

@@ -1,0 +1,208 @@
+import { ROW_SCHEMAS } from "@/lib/backup/backup-format";
+import { restoreBackup } from "@/lib/backup/restore-backup";
+import { HISTORY_TABLES, RECORD_TABLES } from "@/lib/database/history-tables";
+import { findInterruptedLine } from "@/lib/recording/interrupted-line";
+import {
+  createErrandFixture,
+  dumpHistory,
+  pickFile,
+  runSql,
+  writeBackupText,
+} from "@/tests/support/data-fixture";
+import { createRuntimeFixture, stayFor, travelTo } from "@/tests/support/runtime-fixture";
+
+const getSettings = (fixture) => fixture.runtime.store.getState().settings;
+
+async function restoreText(fixture, text, monitor) {
+  await fixture.runtime.store.dispatch(restoreBackup(await pickFile(fixture, text), monitor));
+}
+
+async function restoreOnNewDevice(source, options) {
+  const target = await createRuntimeFixture(options);
+  await restoreText(target, await writeBackupText(source));
+  return target;
+}
+
+describe("the format", () => {
+  test("covers every table", async () => {
+    const { queryRows } = await createRuntimeFixture();
+
+    const tables = await queryRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
+
+    expect(new Set(HISTORY_TABLES)).toEqual(new Set(tables.map(({ name }) => name)));
+  });
+
+  test.each(RECORD_TABLES)("covers every column of %s", async (table) => {
+    const { queryRows } = await createRuntimeFixture();
+
+    const columns = await queryRows("SELECT name FROM pragma_table_info(?)", [table]);
+
+    expect(Object.keys(ROW_SCHEMAS[table].shape)).toEqual(columns.map(({ name }) => name));
+  });
+});
+
+describe("a round trip", () => {
+  test("keeps every row, with hidden items, edits and exact numbers", async () => {
+    const source = await createErrandFixture();
+    await source.storeLine("2027-01-06T08:00", travelTo("bike", 70_000));
+    await runSql(source, "UPDATE stays SET hidden = 1, note = ?", ['Line 1\n"two" \\ مخبز 🥐']);
+    await source.runtime.database.executeScript(`
+      UPDATE trips SET hidden = 1, modeUser = 'train', purpose = 'business', note = '[1, 2]';
+      UPDATE places SET name = '007' WHERE id = 'bakery';
+      UPDATE fixes SET accuracyM = NULL, speedMps = 0.1 + 0.2, altitudeM = -1.5e-7 WHERE id % 2 = 0;
+      INSERT INTO pauses SELECT id, startedAt, startedAt + 1 FROM lines;
+      INSERT INTO importBatches VALUES ('batch', 'gpx', 1000, 3, 1);
+    `);
+
+    const target = await restoreOnNewDevice(source);
+
+    expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
+  });
+
+  test("replaces the history that was there", async () => {
+    const source = await createErrandFixture();
+    const target = await createRuntimeFixture();
+    await target.storeLine("2026-06-01T10:00", travelTo("walk", -500), stayFor(10));
+
+    await restoreText(target, await writeBackupText(source));
+
+    expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
+  });
+
+  test("stores the settings", async () => {
+    const reminders = [{ time: "08:30", days: [1, 2] }];
+    const settings = { units: "mi", language: "ur", lockOn: true, mileageRate: "0.725", reminders };
+    const source = await createRuntimeFixture({ settings });
+
+    const target = await restoreOnNewDevice(source);
+    await target.relaunchApp();
+
+    expect(getSettings(target)).toEqual(getSettings(source));
+  });
+
+  test("leaves the lock off on a device without a screen lock", async () => {
+    const source = await createRuntimeFixture({ settings: { lockOn: true } });
+    const prepareDevice = ({ authenticator }) => (authenticator.state.hasScreenLock = false);
+
+    expect(getSettings(await restoreOnNewDevice(source, { prepareDevice })).lockOn).toBe(false);
+  });
+
+  test.each([false, true])(
+    "sets the street map to this device's consent, %s",
+    async (hasConsent) => {
+      const source = await createRuntimeFixture({
+        settings: { streetMapOn: true, streetMapConsented: true },
+      });
+
+      const target = await restoreOnNewDevice(source, {
+        settings: { streetMapConsented: hasConsent },
+      });
+
+      expect(getSettings(target)).toMatchObject({
+        streetMapOn: hasConsent,
+        streetMapConsented: hasConsent,
+      });
+    },
+  );
+});
+
+describe("a backup made during a recording", () => {
+  async function startRecording() {
+    const fixture = await createErrandFixture();
+    await fixture.runtime.recorder.startLine();
+    await fixture.playLegs(travelTo("walk", -400), stayFor(8));
+    return fixture;
+  }
+
+  test("restores with that line and its stay ended", async () => {
+    const target = await restoreOnNewDevice(await startRecording());
+
+    expect(await target.countRows("lines WHERE state = 'ended'")).toBe(2);
+    expect(await target.countRows("stays WHERE leftAt IS NOT NULL")).toBe(3);
+  });
+
+  test("does not make Today report an interrupted recording", async () => {
+    const { runtime, device } = await restoreOnNewDevice(await startRecording());
+
+    expect(await findInterruptedLine(runtime.database, device.keyValueStore)).toBeNull();
+  });
+
+  test("holds the history of its first instant while the recording keeps saving", async () => {
+    const source = await startRecording();
+    const expectedText = await writeBackupText(source);
+    const fixes = source.planFixes(travelTo("bike", -2000), stayFor(8), travelTo("bike", -4000));
+    const recordedDistancesM = [];
+
+    const text = await writeBackupText(source, {
+      onProgress() {
+        recordedDistancesM.push(source.runtime.store.getState().recording.activeLine.distanceM);
+        if (recordedDistancesM.length > 1) return;
+        source.device.clock.setNowMs(fixes.at(-1).t);
+        void source.device.locationProvider.emitFixes(fixes);
+      },
+    });
+
+    expect(recordedDistancesM.at(-1)).toBeGreaterThan(recordedDistancesM[0]);
+    expect(text).toBe(expectedText);
+  });
+});
+
+describe("a failed restore leaves the history and the settings whole", () => {
+  let backupText;
+  let target;
+
+  beforeEach(async () => {
+    backupText = await writeBackupText(await createErrandFixture({ settings: { theme: "dark" } }));
+    target = await createRuntimeFixture({ settings: { theme: "light" } });
+    await target.storeLine("2026-06-01T10:00", travelTo("walk", -500), stayFor(10));
+  });
+
+  async function expectRollback(text, expectedMessage, monitor) {
+    const expectedHistory = await dumpHistory(target);
+
+    await expect(restoreText(target, text, monitor)).rejects.toThrow(expectedMessage);
+
+    expect(await dumpHistory(target)).toEqual(expectedHistory);
+    await target.relaunchApp();
+    expect(getSettings(target).theme).toBe("light");
+  }
+
+  test("when the file ends early", () => expectRollback(backupText.slice(0, -200), "trailer"));
+
+  test("when it is cancelled", async () => {
+    const controller = new AbortController();
+    const monitor = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    await expectRollback(backupText, "aborted", monitor);
+  });
+
+  test("when the disk is full", async () => {
+    target.device.hardware.isDiskFull = true;
+
+    await expectRollback(backupText, "disk is full");
+  });
+
+  test("when the settings cannot be stored", async () => {
+    jest.spyOn(target.device.keyValueStore, "setItem").mockRejectedValueOnce(new Error("I/O"));
+
+    await expectRollback(backupText, "I/O");
+  });
+
+  test("when the commit fails", async () => {
+    const { sqlDatabase } = target.device;
+    const { executeScript } = sqlDatabase;
+    sqlDatabase.executeScript = (sql) => {
+      if (sql !== "COMMIT") return executeScript(sql);
+      sqlDatabase.executeScript = executeScript;
+      return Promise.reject(new Error("I/O"));
+    };
+
+    await expectRollback(backupText, "I/O");
+  });
+
+  test("when a line is active", async () => {
+    await target.runtime.recorder.startLine();
+
+    await expectRollback(backupText, "still active");
+  });
+});

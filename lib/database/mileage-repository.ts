@@ -1,0 +1,71 @@
+import type { Purpose, ResolvedTrip, TimeRange } from "@/lib/domain/types";
+import { METERS_PER_UNIT } from "@/lib/geo/distance";
+import type { SqlDatabase } from "@/lib/services/sql-database";
+import type { Settings } from "@/lib/settings/settings-schema";
+
+/** `suggested` selects the trips of another mode that look like drives. */
+export type MileageFilter = "all" | "unmarked" | "suggested";
+export type PurposeGroup = Purpose | "unmarked";
+
+export interface MileageScope {
+  range: TimeRange;
+  rateUnit: Settings["rateUnit"];
+}
+
+export interface MileageTrip extends Omit<ResolvedTrip, "hidden"> {
+  /** The distance in hundredths of the rate unit. */
+  distanceHundredths: number;
+}
+
+const FILTER_CONDITIONS: Record<MileageFilter, string> = {
+  all: "mode = 'vehicle'",
+  unmarked: "mode = 'vehicle' AND purpose IS NULL",
+  // The first term spares drives the lookup of a suggestion.
+  suggested: "mode <> 'vehicle' AND suggestedMode = 'vehicle'",
+};
+const TRIPS_IN_RANGE = "visibleTrips WHERE startAt >= ?1 AND startAt < ?2";
+const DISTANCE_HUNDREDTHS = "CAST(distanceM * 100 / ?3 + 0.5 AS INTEGER)";
+const NO_LIMIT = -1;
+
+/** Returns the `distanceHundredths` of every visible drive. */
+export async function listDriveDistances(
+  database: SqlDatabase,
+  { range, rateUnit }: MileageScope,
+): Promise<Record<PurposeGroup, number[]>> {
+  // One JSON value is decoded several times faster than thousands of rows.
+  const [{ distancesJson }] = await database.queryRows<{ distancesJson: string }>(
+    `SELECT json_object(
+       'business', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose = 'business'),
+       'personal', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose = 'personal'),
+       'unmarked', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose IS NULL)
+     ) AS distancesJson
+     FROM ${TRIPS_IN_RANGE} AND ${FILTER_CONDITIONS.all}`,
+    [range.startMs, range.endMs, METERS_PER_UNIT[rateUnit]],
+  );
+  return JSON.parse(distancesJson);
+}
+
+export async function countSuggestedDrives(
+  database: SqlDatabase,
+  range: TimeRange,
+): Promise<number> {
+  const [{ tripCount }] = await database.queryRows<{ tripCount: number }>(
+    `SELECT count(*) AS tripCount FROM ${TRIPS_IN_RANGE} AND ${FILTER_CONDITIONS.suggested}`,
+    [range.startMs, range.endMs],
+  );
+  return tripCount;
+}
+
+/** Returns the newest `limit` visible trips that match `filter`, newest first. */
+export function listMileageTrips(
+  database: SqlDatabase,
+  { range, rateUnit }: MileageScope,
+  filter: MileageFilter,
+  limit: number = NO_LIMIT,
+): Promise<MileageTrip[]> {
+  return database.queryRows<MileageTrip>(
+    `SELECT *, ${DISTANCE_HUNDREDTHS} AS distanceHundredths
+     FROM ${TRIPS_IN_RANGE} AND ${FILTER_CONDITIONS[filter]} ORDER BY startAt DESC LIMIT ?4`,
+    [range.startMs, range.endMs, METERS_PER_UNIT[rateUnit], limit],
+  );
+}

@@ -1,0 +1,111 @@
+/**
+ * Distances and amounts are integers in hundredths, the precision at which they are shown.
+ * So every row's distance times the rate gives its amount, and the rows add up to the totals.
+ */
+import Decimal from "decimal.js";
+
+import type { Database } from "@/lib/database/database";
+import {
+  countSuggestedDrives,
+  listDriveDistances,
+  listMileageTrips,
+  type MileageFilter,
+  type MileageTrip,
+  type PurposeGroup,
+} from "@/lib/database/mileage-repository";
+import { loadPlacesById } from "@/lib/database/place-repository";
+import type { Place } from "@/lib/domain/types";
+import { computeAmountHundredths, sumAmountHundredths } from "@/lib/reports/mileage-rate";
+import { getPeriodRange } from "@/lib/reports/periods";
+import type { SqlDatabase } from "@/lib/services/sql-database";
+import type { Settings } from "@/lib/settings/settings-schema";
+import type { DayKeyRange } from "@/lib/time/days";
+
+export interface MileageRequest extends Pick<Settings, "mileageRate" | "rateUnit"> {
+  period: DayKeyRange;
+}
+
+/** `filter` and `entryLimit` apply to the entries only. The totals always cover the whole period. */
+export interface MileageLogRequest extends MileageRequest {
+  filter: MileageFilter;
+  entryLimit?: number;
+}
+
+export interface MileageEntry {
+  trip: MileageTrip;
+  origin: Place | null;
+  destination: Place | null;
+  /** Null without a rate. */
+  amountHundredths: number | null;
+}
+
+export interface MileageTotal {
+  tripCount: number;
+  distanceHundredths: number;
+  /** Null without a rate. */
+  amountHundredths: number | null;
+}
+
+export type MileageTotals = Record<PurposeGroup, MileageTotal>;
+
+export interface MileageLog {
+  totals: MileageTotals;
+  driveCount: number;
+  suggestedDriveCount: number;
+  /** Newest first. */
+  entries: MileageEntry[];
+}
+
+export async function loadMileageEntries(
+  connection: SqlDatabase,
+  { period, mileageRate, rateUnit, filter, entryLimit }: MileageLogRequest,
+): Promise<MileageEntry[]> {
+  const range = getPeriodRange(period);
+  const trips = await listMileageTrips(connection, { range, rateUnit }, filter, entryLimit);
+  const placesById = await loadPlacesById(
+    connection,
+    trips.flatMap((trip) => [trip.originPlaceId, trip.destinationPlaceId]),
+  );
+  const rate = mileageRate === null ? null : new Decimal(mileageRate);
+  return trips.map((trip) => ({
+    trip,
+    origin: placesById.get(trip.originPlaceId) ?? null,
+    destination: placesById.get(trip.destinationPlaceId) ?? null,
+    amountHundredths: rate && computeAmountHundredths(trip.distanceHundredths, rate),
+  }));
+}
+
+function sumDrives(distancesHundredths: number[], mileageRate: string | null): MileageTotal {
+  return {
+    tripCount: distancesHundredths.length,
+    distanceHundredths: distancesHundredths.reduce((sum, distance) => sum + distance, 0),
+    amountHundredths:
+      mileageRate === null
+        ? null
+        : sumAmountHundredths(distancesHundredths, new Decimal(mileageRate)),
+  };
+}
+
+export function loadMileageLog(
+  database: Database,
+  request: MileageLogRequest,
+): Promise<MileageLog> {
+  const { period, mileageRate, rateUnit } = request;
+  const range = getPeriodRange(period);
+  return database.runExclusively(async (connection) => {
+    const { business, personal, unmarked } = await listDriveDistances(connection, {
+      range,
+      rateUnit,
+    });
+    return {
+      totals: {
+        business: sumDrives(business, mileageRate),
+        personal: sumDrives(personal, mileageRate),
+        unmarked: sumDrives(unmarked, mileageRate),
+      },
+      driveCount: business.length + personal.length + unmarked.length,
+      suggestedDriveCount: await countSuggestedDrives(connection, range),
+      entries: await loadMileageEntries(connection, request),
+    };
+  });
+}

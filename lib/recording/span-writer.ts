@@ -3,9 +3,19 @@ import { dequal } from "dequal";
 import { insertFixes } from "@/lib/database/fix-repository";
 import { generateId } from "@/lib/domain/ids";
 import type { RawFix } from "@/lib/domain/types";
-import { retractSegment, saveSegments } from "@/lib/recording/segment-persistence";
-import { createSegmenter } from "@/lib/segmentation/segmenter";
-import type { Segment, SpanEnd } from "@/lib/segmentation/types";
+import type { PlaceLink } from "@/lib/recording/place-snapping";
+import {
+  saveSegments,
+  type SpanContext,
+  wouldDiscardEdits,
+} from "@/lib/recording/segment-persistence";
+import {
+  advanceSegmenter,
+  INITIAL_SEGMENTER_STATE,
+  pinProvisionalSegments,
+  type SegmenterState,
+} from "@/lib/segmentation/segmenter";
+import type { Segment, SegmentationUpdate, SpanEnd } from "@/lib/segmentation/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 /**
@@ -22,63 +32,87 @@ export interface SpanWriter {
   countSegments(): number;
 }
 
+/** The segmentation of a span, with the fixes and final segments since the last commit. */
+interface Revision extends SegmentationUpdate {
+  state: SegmenterState;
+  spanEnd: SpanEnd;
+  inputFixes: RawFix[];
+}
+
+const INITIAL_REVISION: Revision = {
+  state: INITIAL_SEGMENTER_STATE,
+  spanEnd: { timeMs: 0, isClosed: false },
+  inputFixes: [],
+  acceptedFixes: [],
+  finalSegments: [],
+  provisionalSegments: [],
+};
+
+function advanceRevision(revision: Revision, fixes: readonly RawFix[], spanEnd: SpanEnd): Revision {
+  const { state, update } = advanceSegmenter(revision.state, fixes, spanEnd);
+  return {
+    state,
+    spanEnd,
+    inputFixes: revision.inputFixes.concat(fixes),
+    acceptedFixes: revision.acceptedFixes.concat(update.acceptedFixes),
+    finalSegments: revision.finalSegments.concat(update.finalSegments),
+    provisionalSegments: update.provisionalSegments,
+  };
+}
+
+/** Segments the fixes of `buffered` again, this time keeping the provisional segments of `stored`. */
+function replayWithPinnedSegments(stored: Revision, buffered: Revision): Revision {
+  const pinned = { ...stored, ...pinProvisionalSegments(stored.state, stored.spanEnd) };
+  return advanceRevision(pinned, buffered.inputFixes, buffered.spanEnd);
+}
+
+function listSegments({ finalSegments, provisionalSegments }: Revision): Segment[] {
+  return [...finalSegments, ...provisionalSegments];
+}
+
 export function createSpanWriter(lineId: string, firstFixId: number): SpanWriter {
   const spanId = generateId();
-  const segmenter = createSegmenter();
-  let isClosed = false;
-  let bufferedFixes: RawFix[] = [];
-  let bufferedFinalSegments: Segment[] = [];
-  let provisionalSegments: Segment[] = [];
-  let finalSegmentCount = 0;
-  let stored = {
-    nextFixId: firstFixId,
-    isClosed,
-    provisionalSegments,
-    stayPlaceIds: new Map<number, string>(),
-  };
+  let stored = INITIAL_REVISION;
+  let buffered = INITIAL_REVISION;
+  let storedFixCount = 0;
+  let storedFinalSegmentCount = 0;
+  let placeLinks = new Map<number, PlaceLink>();
 
   return {
     addFixes(fixes, spanEnd) {
-      const update = segmenter.addFixes(fixes, spanEnd);
-      isClosed = spanEnd.isClosed;
-      bufferedFixes = bufferedFixes.concat(update.acceptedFixes);
-      bufferedFinalSegments = bufferedFinalSegments.concat(update.finalSegments);
-      provisionalSegments = update.provisionalSegments;
-      finalSegmentCount += update.finalSegments.length;
+      buffered = advanceRevision(buffered, fixes, spanEnd);
     },
 
     hasChanges: () =>
-      bufferedFixes.length > 0 ||
-      bufferedFinalSegments.length > 0 ||
-      isClosed !== stored.isClosed ||
-      !dequal(provisionalSegments, stored.provisionalSegments),
+      buffered.acceptedFixes.length > 0 ||
+      buffered.finalSegments.length > 0 ||
+      buffered.spanEnd.isClosed !== stored.spanEnd.isClosed ||
+      !dequal(buffered.provisionalSegments, stored.provisionalSegments),
 
     async writeChanges(transaction) {
-      const stayPlaceIds = new Map(stored.stayPlaceIds);
-      const context = { transaction, lineId, spanId, isClosed, stayPlaceIds };
-      const segments = [...bufferedFinalSegments, ...provisionalSegments];
-      for (const previous of stored.provisionalSegments) {
-        const isRetained = segments.some(
-          ({ kind, index }) => kind === previous.kind && index === previous.index,
-        );
-        if (!isRetained) await retractSegment(context, previous);
-      }
-      await insertFixes(transaction, lineId, stored.nextFixId, bufferedFixes);
-      await saveSegments(context, segments);
+      const context: SpanContext = {
+        transaction,
+        lineId,
+        spanId,
+        isClosed: buffered.spanEnd.isClosed,
+        storedSegments: stored.provisionalSegments,
+        placeLinks: new Map(placeLinks),
+      };
+      if (await wouldDiscardEdits(context, listSegments(buffered)))
+        buffered = replayWithPinnedSegments(stored, buffered);
+      await insertFixes(transaction, lineId, firstFixId + storedFixCount, buffered.acceptedFixes);
+      await saveSegments(context, listSegments(buffered));
 
       return () => {
-        stored = {
-          nextFixId: stored.nextFixId + bufferedFixes.length,
-          isClosed,
-          provisionalSegments,
-          stayPlaceIds,
-        };
-        bufferedFixes = [];
-        bufferedFinalSegments = [];
+        storedFixCount += buffered.acceptedFixes.length;
+        storedFinalSegmentCount += buffered.finalSegments.length;
+        placeLinks = context.placeLinks;
+        stored = { ...buffered, inputFixes: [], acceptedFixes: [], finalSegments: [] };
+        buffered = stored;
       };
     },
 
-    getNextFixId: () => stored.nextFixId + bufferedFixes.length,
-    countSegments: () => finalSegmentCount + provisionalSegments.length,
+    getNextFixId: () => firstFixId + storedFixCount + buffered.acceptedFixes.length,
+    countSegments: () => storedFinalSegmentCount + listSegments(buffered).length,
   };
 }

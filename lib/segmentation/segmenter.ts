@@ -1,95 +1,108 @@
-import type { Coordinate, RawFix } from "@/lib/domain/types";
-import { computeDistanceM, interpolateCoordinate } from "@/lib/geo/distance";
-import { isAcceptableFix } from "@/lib/segmentation/fix-filter";
-import { MIN_STAY_DURATION_MS, STAY_RADIUS_M } from "@/lib/segmentation/thresholds";
-import { computeTripMetrics } from "@/lib/segmentation/trip-metrics";
-import type { Segment, Segmenter, SpanEnd } from "@/lib/segmentation/types";
+import type { RawFix } from "@/lib/domain/types";
+import { createDetectorState, type DetectorState } from "@/lib/segmentation/detector-state";
+import {
+  filterFixes,
+  type FilterResult,
+  type FilterState,
+  flushFilter,
+  INITIAL_FILTER_STATE,
+} from "@/lib/segmentation/fix-filter";
+import {
+  advanceDetector,
+  listOpenSegments,
+  pinOpenSegments,
+} from "@/lib/segmentation/stay-detector";
+import { MIN_STAY_DURATION_MS } from "@/lib/segmentation/thresholds";
+import type { Segment, SegmentationUpdate, Segmenter, SpanEnd } from "@/lib/segmentation/types";
 
-/** Displacement below this is position noise, not travel. */
-const NOISE_RADIUS_M = 35;
-
-/** Consecutive fixes within `STAY_RADIUS_M` of their time-weighted center. */
-interface Cluster {
-  center: Coordinate;
-  fixes: RawFix[];
+/** Immutable, and of a size that does not depend on the length of the span. */
+export interface SegmenterState {
+  filter: FilterState;
+  /** Null until a fix is accepted. */
+  detector: DetectorState | null;
+  /** Timestamp of the last fix that an update reported as accepted. */
+  reportedUntilMs: number;
 }
 
-function addClusterDuration(cluster: Cluster, untilMs: number): Coordinate {
-  const lastFix = cluster.fixes[cluster.fixes.length - 1];
-  if (untilMs <= lastFix.t) return cluster.center;
-  return interpolateCoordinate(
-    cluster.center,
-    lastFix,
-    (untilMs - lastFix.t) / (untilMs - cluster.fixes[0].t),
-  );
+export const INITIAL_SEGMENTER_STATE: SegmenterState = {
+  filter: INITIAL_FILTER_STATE,
+  detector: null,
+  reportedUntilMs: -Infinity,
+};
+
+interface Transition {
+  state: SegmenterState;
+  acceptedFixes: RawFix[];
+  /** The segments that ended on the way to `state`. */
+  segments: Segment[];
+}
+
+function detectSegments(state: SegmenterState, filterResult: FilterResult): Transition {
+  const { state: filter, acceptedFixes } = filterResult;
+  if (acceptedFixes.length === 0)
+    return { state: { ...state, filter }, acceptedFixes, segments: [] };
+  const { state: detector, segments } = state.detector
+    ? advanceDetector(state.detector, acceptedFixes)
+    : advanceDetector(createDetectorState(acceptedFixes[0], 0), acceptedFixes.slice(1));
+  return { state: { ...state, filter, detector }, acceptedFixes, segments };
+}
+
+/** Decides the held fixes once the span has ended, or once a stay at their position is due. */
+function flushOverdueFixes(state: SegmenterState, { timeMs, isClosed }: SpanEnd): Transition {
+  const { filter } = state;
+  const isOverdue =
+    isClosed || filter.heldFixes.some(({ t }) => timeMs - t >= MIN_STAY_DURATION_MS);
+  return isOverdue
+    ? detectSegments(state, flushFilter(filter))
+    : { state, acceptedFixes: [], segments: [] };
+}
+
+/** The pure form of `Segmenter.addFixes`. */
+export function advanceSegmenter(
+  previousState: SegmenterState,
+  fixes: readonly RawFix[],
+  spanEnd: SpanEnd,
+): { state: SegmenterState; update: SegmentationUpdate } {
+  const final = detectSegments(previousState, filterFixes(previousState.filter, fixes));
+  // `provisional.state` is discarded, so that `spanEnd` never influences a final segment.
+  const provisional = flushOverdueFixes(final.state, spanEnd);
+  const { detector } = provisional.state;
+  const openSegments = detector ? listOpenSegments(detector, spanEnd) : [];
+  const acceptedFixes = final.acceptedFixes
+    .concat(provisional.acceptedFixes)
+    .filter(({ t }) => t > previousState.reportedUntilMs);
+  const reportedUntilMs = acceptedFixes.at(-1)?.t ?? previousState.reportedUntilMs;
+  return {
+    state: { ...final.state, reportedUntilMs },
+    update: {
+      acceptedFixes,
+      finalSegments: final.segments,
+      provisionalSegments: [...provisional.segments, ...openSegments],
+    },
+  };
+}
+
+/** Returns a state from which no later fix retracts the segments that are provisional at `spanEnd`. */
+export function pinProvisionalSegments(
+  previousState: SegmenterState,
+  spanEnd: SpanEnd,
+): { state: SegmenterState; finalSegments: Segment[] } {
+  const { state, segments } = flushOverdueFixes(previousState, spanEnd);
+  if (state.detector === null) return { state, finalSegments: segments };
+  const pinned = pinOpenSegments(state.detector, spanEnd.timeMs);
+  return {
+    state: { ...state, detector: pinned.state },
+    finalSegments: [...segments, ...pinned.segments],
+  };
 }
 
 export function createSegmenter(): Segmenter {
-  let index = 0;
-  let tripFixes: RawFix[] = [];
-  let cluster: Cluster | null = null;
-
-  function buildTrip(fixes: RawFix[]): Segment[] {
-    const hasMoved = fixes.some((fix) => computeDistanceM(fixes[0], fix) > NOISE_RADIUS_M);
-    return hasMoved ? [{ kind: "trip", index, metrics: computeTripMetrics(fixes) }] : [];
-  }
-
-  function buildTripAndStay(
-    center: Coordinate,
-    arrivedAt: number,
-    leftAt: number | null,
-  ): Segment[] {
-    const trip = buildTrip(tripFixes.filter((fix) => fix.t <= arrivedAt));
-    return [...trip, { kind: "stay", index, lat: center.lat, lon: center.lon, arrivedAt, leftAt }];
-  }
-
-  function addFix(fix: RawFix): Segment[] {
-    let segments: Segment[] = [];
-    if (cluster) {
-      const center = addClusterDuration(cluster, fix.t);
-      cluster.center = center;
-      if (computeDistanceM(center, fix) > STAY_RADIUS_M) {
-        const stationaryFixes = cluster.fixes.filter(
-          (member) => computeDistanceM(center, member) <= NOISE_RADIUS_M,
-        );
-        const arrivedAt = stationaryFixes.at(0)?.t ?? fix.t;
-        const leftAt = stationaryFixes.at(-1)?.t ?? fix.t;
-        if (leftAt - arrivedAt >= MIN_STAY_DURATION_MS) {
-          segments = buildTripAndStay(center, arrivedAt, leftAt);
-          tripFixes = tripFixes.filter((member) => member.t >= leftAt);
-          index += 1;
-        }
-        cluster = null;
-      }
-    }
-    cluster ??= { center: fix, fixes: [] };
-    cluster.fixes.push(fix);
-    tripFixes.push(fix);
-    return segments;
-  }
-
-  function listProvisionalSegments({ timeMs, isClosed }: SpanEnd): Segment[] {
-    if (!cluster) return [];
-    const center = addClusterDuration(cluster, timeMs);
-    const arrivalFix = cluster.fixes.find((fix) => computeDistanceM(center, fix) <= NOISE_RADIUS_M);
-    if (!arrivalFix || timeMs - arrivalFix.t < MIN_STAY_DURATION_MS) return buildTrip(tripFixes);
-    return buildTripAndStay(cluster.center, arrivalFix.t, isClosed ? timeMs : null);
-  }
-
+  let state = INITIAL_SEGMENTER_STATE;
   return {
     addFixes(fixes, spanEnd) {
-      const acceptedFixes: RawFix[] = [];
-      const finalSegments: Segment[] = [];
-      for (const fix of fixes) {
-        if (!isAcceptableFix(fix, tripFixes.at(-1) ?? null)) continue;
-        acceptedFixes.push(fix);
-        finalSegments.push(...addFix(fix));
-      }
-      return {
-        acceptedFixes,
-        finalSegments,
-        provisionalSegments: listProvisionalSegments(spanEnd),
-      };
+      const result = advanceSegmenter(state, fixes, spanEnd);
+      state = result.state;
+      return result.update;
     },
   };
 }

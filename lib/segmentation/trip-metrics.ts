@@ -1,46 +1,63 @@
 import type { RawFix, TripMetrics } from "@/lib/domain/types";
-import { computeDistanceM } from "@/lib/geo/distance";
-import { guessMode } from "@/lib/segmentation/mode-classification";
+import {
+  createDisplacement,
+  type Displacement,
+  extendDisplacement,
+} from "@/lib/segmentation/drift";
+import { findModeHint, guessMode } from "@/lib/segmentation/mode-classification";
+import {
+  addSpeedSample,
+  EMPTY_SPEED_PROFILE,
+  type SpeedProfile,
+} from "@/lib/segmentation/speed-profile";
+import { measureStep } from "@/lib/segmentation/steps";
 import { SECOND_MS } from "@/lib/time/durations";
 
-const MIN_MOVING_SPEED_MPS = 0.5;
-const MAX_STEADY_SPEED_RATIO = 1.05;
+/** Over a shorter time, position noise outweighs the distance walked. */
+const MIN_SPEED_SAMPLE_MS = 4 * SECOND_MS;
 
-interface Step {
+/** Running totals of a trip. Their size does not depend on the number of fixes. */
+export interface TripTotals {
+  firstFix: RawFix;
+  lastFix: RawFix;
   distanceM: number;
-  durationS: number;
-  speedMps: number;
+  displacement: Displacement;
+  /** Covers the trip up to `lastSampledFix`. */
+  speedProfile: SpeedProfile;
+  lastSampledFix: RawFix;
 }
 
-function measureStep(from: RawFix, to: RawFix): Step {
-  const distanceM = computeDistanceM(from, to);
-  const durationS = (to.t - from.t) / SECOND_MS;
-  return { distanceM, durationS, speedMps: durationS > 0 ? distanceM / durationS : 0 };
+export function createTripTotals(firstFix: RawFix): TripTotals {
+  return {
+    firstFix,
+    lastFix: firstFix,
+    distanceM: 0,
+    displacement: createDisplacement(firstFix),
+    speedProfile: EMPTY_SPEED_PROFILE,
+    lastSampledFix: firstFix,
+  };
 }
 
-function sumDistances(steps: readonly Step[]): number {
-  return steps.reduce((sum, step) => sum + step.distanceM, 0);
+export function addTripFix(totals: TripTotals, fix: RawFix): TripTotals {
+  const { speedProfile, lastSampledFix } = totals;
+  const step = measureStep(totals.lastFix, fix);
+  const isSampleDue = fix.t - lastSampledFix.t >= MIN_SPEED_SAMPLE_MS;
+  return {
+    firstFix: totals.firstFix,
+    lastFix: fix,
+    distanceM: totals.distanceM + step.distanceM,
+    displacement: extendDisplacement(totals.displacement, step, fix),
+    speedProfile: isSampleDue ? addSpeedSample(speedProfile, lastSampledFix, fix) : speedProfile,
+    lastSampledFix: isSampleDue ? fix : lastSampledFix,
+  };
 }
 
-function getSpeedPercentile(stepsBySpeed: readonly Step[], fraction: number): number {
-  let remainingM = sumDistances(stepsBySpeed) * fraction;
-  for (const step of stepsBySpeed) {
-    remainingM -= step.distanceM;
-    if (remainingM <= 0) return step.speedMps;
-  }
-  return 0;
-}
-
-/** Measures one trip. `fixes` must be in time order and not empty. */
-export function computeTripMetrics(fixes: readonly RawFix[]): TripMetrics {
-  const firstFix = fixes[0];
-  const lastFix = fixes[fixes.length - 1];
-  const steps = fixes.slice(1).map((fix, index) => measureStep(fixes[index], fix));
-  const movingSteps = steps
-    .filter((step) => step.speedMps >= MIN_MOVING_SPEED_MPS)
-    .sort((first, second) => first.speedMps - second.speedMps);
-  const medianMps = getSpeedPercentile(movingSteps, 0.5);
-  const p90Mps = getSpeedPercentile(movingSteps, 0.9);
+export function summarizeTrip(totals: TripTotals): TripMetrics {
+  const { firstFix, lastFix, distanceM } = totals;
+  const speedProfile = addSpeedSample(totals.speedProfile, totals.lastSampledFix, lastFix);
+  const modeGuess = guessMode(speedProfile);
+  const movingS = Math.round(speedProfile.movingS);
+  const averageSpeedMps = movingS > 0 ? distanceM / movingS : 0;
   return {
     startAt: firstFix.t,
     endAt: lastFix.t,
@@ -48,14 +65,15 @@ export function computeTripMetrics(fixes: readonly RawFix[]): TripMetrics {
     startLon: firstFix.lon,
     endLat: lastFix.lat,
     endLon: lastFix.lon,
-    distanceM: sumDistances(steps),
-    movingS: Math.round(movingSteps.reduce((sum, step) => sum + step.durationS, 0)),
-    maxSpeedMps: movingSteps.at(-1)?.speedMps ?? 0,
-    modeGuess: guessMode({
-      medianMps,
-      p90Mps,
-      isSteady: p90Mps <= medianMps * MAX_STEADY_SPEED_RATIO,
-    }),
-    modeHint: null,
+    distanceM,
+    movingS,
+    maxSpeedMps: Math.max(speedProfile.maxSustainedSpeedMps, averageSpeedMps),
+    modeGuess,
+    modeHint: findModeHint(speedProfile, modeGuess),
   };
+}
+
+/** Measures one trip. `fixes` must be in time order and not empty. */
+export function computeTripMetrics(fixes: readonly RawFix[]): TripMetrics {
+  return summarizeTrip(fixes.reduce(addTripFix, createTripTotals(fixes[0])));
 }

@@ -3,7 +3,10 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { AppLockGate } from "@/components/app-lock/app-lock-gate";
+import { LockNoticeSheet } from "@/components/app-lock/lock-notice-sheet";
 import { FailureScreen } from "@/components/root/failure-screen";
+import { TodayRedirect } from "@/components/root/today-redirect";
 import { SheetHost } from "@/components/ui/sheet-host";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useAppearance } from "@/hooks/use-appearance";
@@ -18,16 +21,20 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <LocaleProvider direction={direction}>
-          <ToastHost>
-            <SheetHost>
-              <Stack
-                screenOptions={{
-                  headerShown: false,
-                  contentStyle: { backgroundColor: palette.screenBackground },
-                }}
-              />
-            </SheetHost>
-          </ToastHost>
+          <AppLockGate>
+            <ToastHost>
+              <SheetHost>
+                <Stack
+                  screenOptions={{
+                    headerShown: false,
+                    contentStyle: { backgroundColor: palette.screenBackground },
+                  }}
+                />
+                <TodayRedirect />
+                <LockNoticeSheet />
+              </SheetHost>
+            </ToastHost>
+          </AppLockGate>
         </LocaleProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ReminderSettings } from "@/components/reminders/reminder-settings";
 import { AboutSettings } from "@/components/settings/about-settings";
 import { AutoStopSettings } from "@/components/settings/auto-stop-settings";
 import { DisplaySettings } from "@/components/settings/display-settings";
@@ -15,6 +16,7 @@ export default function SettingsRoute(): ReactElement {
         <DisplaySettings />
         <AutoStopSettings />
         <PrivacySettings />
+        <ReminderSettings />
         <AboutSettings />
       </ScrollContent>
     </TabScreen>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppLockRow } from "@/components/app-lock/app-lock-row";
 import { StreetMapRow } from "@/components/street-map/street-map-row";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { ListCard } from "@/components/ui/list-card";
@@ -12,6 +13,7 @@ export function PrivacySettings(): ReactElement {
   return (
     <LabeledGroup label={t("settings.privacy")}>
       <ListCard>
+        <AppLockRow />
         <StreetMapRow />
         <LinkRow
           icon="database-outline"

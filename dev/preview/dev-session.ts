@@ -49,6 +49,8 @@ async function applyOptions(device: FakeDevice, options: UrlOptions): Promise<vo
   device.locationProvider.state.permission = options.permission;
   device.locationProvider.state.isServiceEnabled = options.locationServices;
   device.notificationService.state.permission = options.notifications;
+  device.authenticator.state.hasScreenLock = options.screenLock;
+  device.authenticator.state.promptResponse = options.authentication;
   device.hardware.batteryPercent = options.battery;
   device.hardware.isOnline = options.online;
   device.appLifecycle.setState(options.background ? "background" : "active");

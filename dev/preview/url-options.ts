@@ -1,6 +1,7 @@
 import { settingsSchema } from "@/lib/settings/settings-schema";
 import { z } from "zod";
 
+import { AUTHENTICATION_RESPONSES } from "@/dev/fakes/fake-authenticator";
 import { ITINERARY_NAMES } from "@/dev/simulation/sample-itineraries";
 
 export const LOCATION_PERMISSIONS = [
@@ -28,6 +29,9 @@ const urlOptionsSchema = z.object({
   speed: z.coerce.number().min(0).default(60),
   permission: z.enum(LOCATION_PERMISSIONS).default("granted"),
   notifications: z.enum(NOTIFICATION_PERMISSIONS).default("granted"),
+  screenLock: z.stringbool().default(true),
+  /** How each prompt of the app lock ends. */
+  authentication: z.enum(AUTHENTICATION_RESPONSES).default("manual"),
   locationServices: z.stringbool().default(true),
   battery: z.coerce.number().min(0).max(100).default(80),
   online: z.stringbool().default(true),

@@ -1,5 +1,6 @@
 import type { i18n as I18n } from "i18next";
 
+import { type AppLock, createAppLock } from "@/lib/app-lock/app-lock";
 import { type Database, openDatabase } from "@/lib/database/database";
 import { createI18n } from "@/lib/i18n/create-i18n";
 import { createFormatterSelector, type Formatter } from "@/lib/i18n/formatter";
@@ -7,6 +8,7 @@ import { LANGUAGE_PROFILES } from "@/lib/i18n/languages";
 import { logError } from "@/lib/logging/log-error";
 import type { Recorder } from "@/lib/recording/recorder";
 import { createStartFlow, type StartFlow } from "@/lib/recording/start-flow";
+import { connectReminders } from "@/lib/reminders/connect-reminders";
 import { connectRecorder } from "@/lib/runtime/connect-recorder";
 import { readDeviceState, watchDeviceState } from "@/lib/runtime/device-state";
 import type { DeviceServices } from "@/lib/services/device-services";
@@ -14,6 +16,7 @@ import { createDefaultSettings } from "@/lib/settings/settings-schema";
 import { readStoredSettings } from "@/lib/settings/settings-storage";
 import { type AppStore, createStore, type RootState } from "@/lib/store/create-store";
 import { observeStore } from "@/lib/store/observe-store";
+import { connectSystemSurfaces } from "@/lib/system-surfaces/connect-system-surfaces";
 
 export interface RuntimeCore {
   services: DeviceServices;
@@ -27,6 +30,7 @@ export interface RuntimeCore {
 export interface AppRuntime extends RuntimeCore {
   recorder: Recorder;
   startFlow: StartFlow;
+  appLock: AppLock;
 }
 
 function syncDisplaySettings({ services: { systemSettings }, store, i18n }: RuntimeCore): void {
@@ -64,5 +68,9 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
   syncDisplaySettings(core);
   watchDeviceState(services, core.store);
   const recorder = await connectRecorder(core);
-  return { ...core, recorder, startFlow: createStartFlow(services, core.store, recorder) };
+  await connectReminders(core);
+  const startFlow = createStartFlow(services, core.store, recorder);
+  const runtime = { ...core, recorder, startFlow, appLock: createAppLock(core) };
+  connectSystemSurfaces(runtime);
+  return runtime;
 }

@@ -9,9 +9,12 @@ import {
 import type { Database } from "@/lib/database/database";
 import type { DeviceServices } from "@/lib/services/device-services";
 import type { Settings } from "@/lib/settings/settings-schema";
+import { appLockSlice } from "@/lib/store/app-lock-slice";
 import { createDeviceReducer, type DeviceState } from "@/lib/store/device-slice";
 import { historyApi } from "@/lib/store/history-api";
+import { navigationSlice } from "@/lib/store/navigation-slice";
 import { recordingSlice } from "@/lib/store/recording-slice";
+import { remindersSlice } from "@/lib/store/reminders-slice";
 import { createSettingsReducer } from "@/lib/store/settings-slice";
 import { timelineSlice } from "@/lib/store/timeline-slice";
 
@@ -26,6 +29,9 @@ export interface RootState {
   device: DeviceState;
   recording: ReturnType<typeof recordingSlice.reducer>;
   timeline: ReturnType<typeof timelineSlice.reducer>;
+  appLock: ReturnType<typeof appLockSlice.reducer>;
+  navigation: ReturnType<typeof navigationSlice.reducer>;
+  reminders: ReturnType<typeof remindersSlice.reducer>;
   history: ReturnType<typeof historyApi.reducer>;
 }
 
@@ -44,6 +50,9 @@ export function createStore(
       device: createDeviceReducer(device),
       recording: recordingSlice.reducer,
       timeline: timelineSlice.reducer,
+      appLock: appLockSlice.reducer,
+      navigation: navigationSlice.reducer,
+      reminders: remindersSlice.reducer,
       history: historyApi.reducer,
     },
     middleware: (getDefaultMiddleware) =>

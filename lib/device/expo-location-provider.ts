@@ -22,7 +22,8 @@ function convertLocation({ timestamp, coords }: Location.LocationObject): RawFix
     lon: coords.longitude,
     accuracyM: coords.accuracy ?? 0,
     speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
-    altitudeM: coords.altitude,
+    // Android reports an unknown altitude as exactly 0.
+    altitudeM: coords.altitude || null,
   };
 }
 
@@ -31,7 +32,8 @@ function convertLocationPermission(
 ): LocationPermission {
   const isApproximate =
     response.android?.accuracy === "coarse" || response.ios?.accuracy === "reduced";
-  return response.granted && isApproximate ? "approximate" : convertPermissionResponse(response);
+  const status = convertPermissionResponse(response);
+  return status === "granted" && isApproximate ? "approximate" : status;
 }
 
 function buildTaskOptions({

@@ -21,7 +21,7 @@ const ALERT_ID = "autoStop";
 /** An action identifier is `command/lineId`; unlike `data`, it reaches the task and the listener in one form. */
 const actionIdentifierSchema = z.tuple([z.enum(RECORDING_COMMANDS), z.string()]);
 
-async function showOngoing({
+async function postOngoing({
   lineId,
   title,
   body,
@@ -71,6 +71,7 @@ async function showAlert({ title, body, channelName }: NotificationText): Promis
 /** Defines the action task, so it must run while the entry module loads. */
 export function createExpoNotificationService(): NotificationService {
   const actionChannel = createEventChannel<NotificationAction>();
+  let isOngoingShown = false;
 
   async function emitAction({
     actionIdentifier,
@@ -82,7 +83,8 @@ export function createExpoNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => ({
       shouldShowBanner: request.identifier !== ONGOING_ID,
-      shouldShowList: true,
+      // The system asks after `showOngoing` has resolved, by when the line may have ended.
+      shouldShowList: request.identifier !== ONGOING_ID || isOngoingShown,
       shouldPlaySound: false,
       shouldSetBadge: false,
     }),
@@ -102,8 +104,14 @@ export function createExpoNotificationService(): NotificationService {
     getPermission: async () => convertPermissionResponse(await Notifications.getPermissionsAsync()),
     requestPermission: async () =>
       convertPermissionResponse(await Notifications.requestPermissionsAsync()),
-    showOngoing,
-    dismissOngoing: () => Notifications.dismissNotificationAsync(ONGOING_ID),
+    showOngoing(notification) {
+      isOngoingShown = true;
+      return postOngoing(notification);
+    },
+    dismissOngoing() {
+      isOngoingShown = false;
+      return Notifications.dismissNotificationAsync(ONGOING_ID);
+    },
     showAlert,
     subscribeToActions: actionChannel.subscribe,
   };

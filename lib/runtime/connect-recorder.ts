@@ -1,34 +1,13 @@
-import pLimit from "p-limit";
-
 import { logError } from "@/lib/logging/log-error";
 import { closeInterruptedLine } from "@/lib/recording/interrupted-line";
-import {
-  buildAutoStopNotification,
-  buildOngoingNotification,
-} from "@/lib/recording/notification-content";
+import { buildAutoStopNotification } from "@/lib/recording/notification-content";
 import { createRecorder, type Recorder } from "@/lib/recording/recorder";
 import { selectAccessObstacle } from "@/lib/recording/start-flow";
 import type { RuntimeCore } from "@/lib/runtime/app-runtime";
 import { createHistoryInvalidator } from "@/lib/runtime/history-invalidation";
+import { syncOngoingNotification } from "@/lib/runtime/ongoing-notification";
 import { observeStore } from "@/lib/store/observe-store";
 import { recorderStatusChanged } from "@/lib/store/recording-slice";
-
-/** The first call also dismisses a notification that outlived an earlier process. */
-function syncOngoingNotification({ services, store, i18n, selectFormatter }: RuntimeCore): void {
-  const { notificationService } = services;
-  const enqueue = pLimit(1);
-  observeStore(
-    store,
-    (state) => buildOngoingNotification(state.recording, i18n.t, selectFormatter(state)),
-    (notification) => {
-      enqueue(() =>
-        notification
-          ? notificationService.showOngoing(notification)
-          : notificationService.dismissOngoing(),
-      ).catch(logError);
-    },
-  );
-}
 
 /** Recovers from an earlier process, then creates the recorder and subscribes it to the device. */
 export async function connectRecorder(core: RuntimeCore): Promise<Recorder> {

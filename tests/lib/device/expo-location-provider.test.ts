@@ -79,9 +79,9 @@ test.each([
 );
 
 test.each([
-  { expected: "granted", response: { granted: true, android: { accuracy: "fine" } } },
-  { expected: "approximate", response: { granted: true, android: { accuracy: "coarse" } } },
-  { expected: "approximate", response: { granted: true, ios: { accuracy: "reduced" } } },
+  { expected: "granted", response: { status: "granted", android: { accuracy: "fine" } } },
+  { expected: "approximate", response: { status: "granted", android: { accuracy: "coarse" } } },
+  { expected: "approximate", response: { status: "granted", ios: { accuracy: "reduced" } } },
   { expected: "undetermined", response: { status: "undetermined", canAskAgain: true } },
   { expected: "denied", response: { status: "denied", canAskAgain: true } },
   { expected: "blocked", response: { status: "denied", canAskAgain: false } },

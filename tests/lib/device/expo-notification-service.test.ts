@@ -100,3 +100,12 @@ test("only Android registers the background action task", () => {
 
   expect(Notifications.registerTaskAsync).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
 });
+
+test("an update that a dismissal overtook is not shown", async () => {
+  const { service, request } = await showOngoingNotification();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  await service.dismissOngoing();
+
+  expect(await handleNotification({ request })).toMatchObject({ shouldShowList: false });
+});

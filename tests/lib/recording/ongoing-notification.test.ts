@@ -87,3 +87,15 @@ test("one that outlived a kill is dismissed at launch", async () => {
 
   expect(await readNotification(fixture)).toBeNull();
 });
+
+test("appears on resume after notifications were allowed mid-line", async () => {
+  const fixture = await createRecordingFixture({
+    prepareDevice: (device) => (device.notificationService.state.permission = "blocked"),
+  });
+  await flushPromises();
+
+  fixture.device.notificationService.state.permission = "granted";
+  fixture.device.appLifecycle.setState("active");
+
+  expect((await readNotification(fixture)).title).toBe("Recording");
+});

@@ -1,24 +1,12 @@
 /** Reads the staged content of one file back in time order. */
 import { readQueryPages } from "@/lib/database/import-staging";
 import type { RawFix } from "@/lib/domain/types";
-import type { TimelineRecord } from "@/lib/import/types";
+import type { PathPoint, PointSpan, TimelineRecord } from "@/lib/import/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
-/** The `trackId` of the pooled points of Timeline routes. */
-export const PATH_TRACK_ID = 0;
 const PAGE_FIX_COUNT = 250;
 
-const FIX_ARRAY_SQL = `json_group_array(json_object(
-  't', t, 'lat', lat, 'lon', lon, 'accuracyM', accuracyM, 'speedMps', speedMps, 'altitudeM', altitudeM
-))`;
-
-/** Both ends are times of points. */
-export interface PointSpan {
-  firstMs: number;
-  lastMs: number;
-}
-
-export interface StagedTrack {
+interface StagedTrack {
   trackId: number;
   pointCount: number;
   segments: PointSpan[];
@@ -27,11 +15,16 @@ export interface StagedTrack {
 export interface StagedRecord {
   record: TimelineRecord;
   /** For an activity, the distinct path points within its time, in order. */
-  pathFixes: RawFix[];
+  pathPoints: PathPoint[];
 }
 
 export function clearStagedSources(database: SqlDatabase): Promise<void> {
-  return database.executeScript("DELETE FROM staging.points; DELETE FROM staging.records;");
+  return database.executeScript(`
+    DELETE FROM staging.trackPoints;
+    DELETE FROM staging.pathPoints;
+    DELETE FROM staging.records;
+    DELETE FROM staging.pathRanges;
+  `);
 }
 
 /**
@@ -46,7 +39,7 @@ export async function* readStagedTracks(database: SqlDatabase): AsyncGenerator<S
      FROM (
        SELECT trackId, min(t) AS firstMs, max(t) AS lastMs, count(*) AS pointCount,
          count(DISTINCT CAST(lat * 1000 AS INTEGER) * 1000000 + CAST(lon * 1000 AS INTEGER)) AS cellCount
-       FROM staging.points WHERE trackId > ${PATH_TRACK_ID} GROUP BY trackId, segmentId
+       FROM staging.trackPoints GROUP BY trackId, segmentId
      )
      GROUP BY trackId ORDER BY sum(cellCount) DESC, sum(pointCount) DESC, trackId`,
   );
@@ -63,8 +56,11 @@ export async function listStagedTrackFixes(
   span: PointSpan,
 ): Promise<RawFix[]> {
   const [{ json }] = await database.queryRows<{ json: string }>(
-    `SELECT ${FIX_ARRAY_SQL} AS json FROM (
-       SELECT *, min(ordinal) FROM staging.points WHERE trackId = ? AND t BETWEEN ? AND ?
+    `SELECT json_group_array(json_object(
+       't', t, 'lat', lat, 'lon', lon, 'accuracyM', accuracyM, 'speedMps', speedMps, 'altitudeM', altitudeM
+     )) AS json
+     FROM (
+       SELECT *, min(ordinal) FROM staging.trackPoints WHERE trackId = ? AND t BETWEEN ? AND ?
        GROUP BY t ORDER BY t LIMIT ${PAGE_FIX_COUNT}
      )`,
     [trackId, span.firstMs, span.lastMs],
@@ -76,20 +72,28 @@ export async function listStagedTrackFixes(
 export async function* readStagedRecords(
   database: SqlDatabase,
 ): AsyncGenerator<StagedRecord[], void> {
-  const pages = readQueryPages<{ json: string; pathJson: string }>(
+  const pages = readQueryPages<{ record: string; pathJson: string }>(
     database,
-    "SELECT * FROM staging.records ORDER BY startMs, isNested, endMs DESC, rowid",
-    `json, iif(kind = 'activity', (
-       SELECT ${FIX_ARRAY_SQL} FROM (
-         SELECT * FROM staging.points
-         WHERE trackId = ${PATH_TRACK_ID} AND t BETWEEN page.startMs AND page.endMs
-         GROUP BY t, lat, lon ORDER BY t, min(ordinal)
+    `SELECT record, record ->> 'startMs' AS startMs, record ->> 'endMs' AS endMs
+     FROM staging.records ORDER BY startMs, record ->> 'isNested', endMs DESC, rowid`,
+    `record, iif(record ->> 'kind' = 'activity', (
+       SELECT json_group_array(json_object('t', t, 'lat', lat, 'lon', lon)) FROM (
+         SELECT * FROM staging.pathPoints WHERE t BETWEEN page.startMs AND page.endMs ORDER BY t, rowid
        )
      ), '[]') AS pathJson`,
   );
   for await (const rows of pages)
     yield rows.map((row) => ({
-      record: JSON.parse(row.json),
-      pathFixes: JSON.parse(row.pathJson),
+      record: JSON.parse(row.record),
+      pathPoints: JSON.parse(row.pathJson),
     }));
+}
+
+/** Turns the points of the staged path ranges into staged fixes, without their crossing to JavaScript again. */
+export async function copyPathFixes(database: SqlDatabase): Promise<void> {
+  await database.runStatement(
+    `INSERT INTO staging.fixes (lineId, t, id, lat, lon)
+     SELECT lineId, t, point.rowid, lat, lon
+     FROM staging.pathRanges CROSS JOIN staging.pathPoints AS point ON t BETWEEN firstMs AND lastMs`,
+  );
 }

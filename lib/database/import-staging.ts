@@ -2,17 +2,8 @@
  * The staging database of an import. SQLite unlinks its file on creation, so nothing in it
  * survives the import or the process, and filling it needs no transaction on the history.
  */
-import type {
-  Fix,
-  ImportBatch,
-  Line,
-  Pause,
-  Place,
-  RawFix,
-  Stay,
-  TimeRange,
-  Trip,
-} from "@/lib/domain/types";
+import type { Fix, ImportBatch, Line, Pause, Place, RawFix, Stay, Trip } from "@/lib/domain/types";
+import type { PathPoint, PointSpan, TimelineRecord } from "@/lib/import/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 const PAGE_ROW_COUNT = 200;
@@ -20,11 +11,13 @@ const PAGE_ROW_COUNT = 200;
 const ATTACH_STAGING_SQL = `
   ATTACH '' AS staging;
 
-  CREATE TABLE staging.points (
+  CREATE TABLE staging.trackPoints (
     trackId, t, ordinal, segmentId, lat, lon, accuracyM, speedMps, altitudeM,
     PRIMARY KEY (trackId, t, ordinal)
   ) WITHOUT ROWID;
-  CREATE TABLE staging.records (kind, startMs, endMs, isNested, json);
+  CREATE TABLE staging.pathPoints (t, lat, lon, UNIQUE (t, lat, lon) ON CONFLICT IGNORE);
+  CREATE TABLE staging.records (record);
+  CREATE TABLE staging.pathRanges (lineId, firstMs, lastMs);
 
   CREATE TABLE staging.lines AS SELECT * FROM main.lines LIMIT 0;
   CREATE TABLE staging.pauses AS SELECT * FROM main.pauses LIMIT 0;
@@ -41,8 +34,11 @@ const ATTACH_STAGING_SQL = `
 /** The row type of each staging table. */
 export interface StagingRows {
   /** `ordinal` is the position in the file. */
-  points: RawFix & { trackId: number; segmentId: number; ordinal: number };
-  records: TimeRange & { kind: string; isNested: boolean; json: string };
+  trackPoints: RawFix & { trackId: number; segmentId: number; ordinal: number };
+  pathPoints: PathPoint;
+  records: { record: TimelineRecord };
+  /** The path points that become fixes of a line. */
+  pathRanges: PointSpan & { lineId: string };
   lines: Line;
   pauses: Pause;
   fixes: Fix;
@@ -73,12 +69,14 @@ export async function runWithStaging<Result>(
   }
 }
 
+/** Rows travel as JSON arrays, which are half as long as objects. */
 async function insertRows(database: SqlDatabase, table: string, rows: object[]): Promise<void> {
-  const columns = Object.keys(rows[0]);
+  const columns = Object.keys(rows[0]) as (keyof object)[];
+  const tuples = rows.map((row) => columns.map((column) => row[column]));
   await database.runStatement(
     `INSERT INTO staging.${table} (${columns.join()})
-     SELECT ${columns.map((column) => `value ->> '$.${column}'`).join()} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
+    [JSON.stringify(tuples)],
   );
 }
 

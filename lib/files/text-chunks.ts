@@ -3,7 +3,8 @@ import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { yieldAfterTimeSlice } from "@/lib/files/event-loop";
 import type { PickedFile } from "@/lib/services/file-service";
 
-const CHUNK_SIZE_BYTES = 64 * 1024;
+/** Small enough for the XML parser, the slowest consumer, to take a chunk in about one time slice. */
+const CHUNK_SIZE_BYTES = 32 * 1024;
 
 export interface TextChunk {
   text: string;

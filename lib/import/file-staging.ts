@@ -1,4 +1,4 @@
-import { clearStagedSources, PATH_TRACK_ID } from "@/lib/database/import-sources";
+import { clearStagedSources } from "@/lib/database/import-sources";
 import type { RawFix } from "@/lib/domain/types";
 import { readTextChunks } from "@/lib/files/text-chunks";
 import type { ImportSession } from "@/lib/import/import-session";
@@ -22,15 +22,8 @@ function createStagingSink(
   { writer, summary, nowMs }: ImportSession,
   state: ReadState,
 ): RecordSink {
-  let ordinal = 0;
-
   function isUsableFix(fix: RawFix | null): fix is RawFix {
     return fix !== null && fix.t <= nowMs && hasAcceptableAccuracy(fix);
-  }
-
-  function stagePoint(fix: RawFix, trackId: number, segmentId: number): void {
-    ordinal += 1;
-    writer.addRow("points", { trackId, segmentId, ordinal, ...fix });
   }
 
   function countEntry(timeMs: number): void {
@@ -40,7 +33,7 @@ function createStagingSink(
 
   return {
     addPathPoint(fix) {
-      if (isUsableFix(fix)) stagePoint(fix, PATH_TRACK_ID, 0);
+      if (isUsableFix(fix)) writer.addRow("pathPoints", { t: fix.t, lat: fix.lat, lon: fix.lon });
     },
 
     addTrackPoint(fix, trackId, segmentId) {
@@ -48,7 +41,7 @@ function createStagingSink(
         summary.droppedPointCount += 1;
         return;
       }
-      stagePoint(fix, trackId, segmentId);
+      writer.addRow("trackPoints", { trackId, segmentId, ordinal: state.entryCount, ...fix });
       countEntry(fix.t);
     },
 
@@ -57,12 +50,10 @@ function createStagingSink(
         summary.skippedCounts.incomplete += 1;
         return;
       }
-      const { kind, startMs, endMs } = record;
-      const isNested = kind === "visit" && record.isNested;
-      writer.addRow("records", { kind, startMs, endMs, isNested, json: JSON.stringify(record) });
+      writer.addRow("records", { record });
       // Counted now for the progress display; a record that is skipped later is subtracted.
-      summary[kind === "visit" ? "stayCount" : "tripCount"] += 1;
-      countEntry(startMs);
+      summary[record.kind === "visit" ? "stayCount" : "tripCount"] += 1;
+      countEntry(record.startMs);
     },
   };
 }

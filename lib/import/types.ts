@@ -10,6 +10,15 @@ import type {
 
 export type PlaceLabel = Pick<Place, "name" | "category">;
 
+/** A point of a Timeline route. */
+export type PathPoint = Pick<RawFix, "t" | "lat" | "lon">;
+
+/** Both ends are included. */
+export interface PointSpan {
+  firstMs: number;
+  lastMs: number;
+}
+
 export interface VisitRecord extends TimeRange, PlaceLabel {
   kind: "visit";
   center: Coordinate;
@@ -35,7 +44,7 @@ export interface RecordSink {
   addRecord(record: TimelineRecord | null): void;
   /** A point of whichever activity covers its time. */
   addPathPoint(fix: RawFix | null): void;
-  /** A point that needs stop detection. `trackId` is positive. */
+  /** A point that needs stop detection.  */
   addTrackPoint(fix: RawFix | null, trackId: number, segmentId: number): void;
 }
 

@@ -1,6 +1,6 @@
 import type { Coordinate, RawFix, TimeRange, TripMetrics } from "@/lib/domain/types";
 import { computeDistanceM } from "@/lib/geo/distance";
-import type { ActivityRecord } from "@/lib/import/types";
+import type { ActivityRecord, PathPoint } from "@/lib/import/types";
 import { guessModeFromAverageSpeed } from "@/lib/segmentation/mode-classification";
 import { MINUTE_MS, SECOND_MS } from "@/lib/time/durations";
 
@@ -11,7 +11,8 @@ export type LocatedActivity = ActivityRecord & { start: Coordinate; end: Coordin
 
 interface ActivityTrip {
   metrics: TripMetrics;
-  routeFixes: RawFix[];
+  /** Null when the path points are the route. */
+  waypointFixes: RawFix[] | null;
 }
 
 function listCumulativeDistancesM(route: readonly Coordinate[]): number[] {
@@ -29,29 +30,32 @@ function createWaypointFix(waypoint: Coordinate, range: TimeRange, fraction: num
   return { t, ...waypoint, accuracyM: null, speedMps: null, altitudeM: null };
 }
 
-function computeMaxPathSpeedMps(pathFixes: readonly RawFix[]): number {
+function computeMaxPathSpeedMps(pathPoints: readonly PathPoint[]): number {
   let maxSpeedMps = 0;
-  let intervalStart = pathFixes[0];
-  for (const fix of pathFixes) {
-    const elapsedMs = fix.t - intervalStart.t;
+  let intervalStart = pathPoints[0];
+  for (const point of pathPoints) {
+    const elapsedMs = point.t - intervalStart.t;
     if (elapsedMs < MIN_SPEED_INTERVAL_MS) continue;
-    const speedMps = computeDistanceM(intervalStart, fix) / (elapsedMs / SECOND_MS);
+    const speedMps = computeDistanceM(intervalStart, point) / (elapsedMs / SECOND_MS);
     maxSpeedMps = Math.max(maxSpeedMps, speedMps);
-    intervalStart = fix;
+    intervalStart = point;
   }
   return maxSpeedMps;
 }
 
 /**
  * Keeps the activity's own distance and mode, and derives them only where it has none. Its route is
- * the more detailed of `pathFixes` and its waypoints, which get the times of a constant speed.
+ * the more detailed of `pathPoints` and its waypoints, which get the times of a constant speed.
  */
-export function buildActivityTrip(activity: LocatedActivity, pathFixes: RawFix[]): ActivityTrip {
+export function buildActivityTrip(
+  activity: LocatedActivity,
+  pathPoints: readonly PathPoint[],
+): ActivityTrip {
   const { startMs, endMs, start, end, waypoints } = activity;
-  const usesWaypoints = waypoints.length > pathFixes.length;
+  const usesWaypoints = waypoints.length > pathPoints.length;
   const distancesM = listCumulativeDistancesM([
     start,
-    ...(usesWaypoints ? waypoints : pathFixes),
+    ...(usesWaypoints ? waypoints : pathPoints),
     end,
   ]);
   const routeLengthM = distancesM[distancesM.length - 1];
@@ -59,11 +63,11 @@ export function buildActivityTrip(activity: LocatedActivity, pathFixes: RawFix[]
   const durationS = (endMs - startMs) / SECOND_MS;
   const averageSpeedMps = distanceM / durationS;
   return {
-    routeFixes: usesWaypoints
+    waypointFixes: usesWaypoints
       ? waypoints.map((waypoint, index) =>
           createWaypointFix(waypoint, activity, distancesM[index + 1] / (routeLengthM || 1)),
         )
-      : pathFixes,
+      : null,
     metrics: {
       startAt: startMs,
       endAt: endMs,
@@ -73,7 +77,7 @@ export function buildActivityTrip(activity: LocatedActivity, pathFixes: RawFix[]
       endLon: end.lon,
       distanceM,
       movingS: Math.round(durationS),
-      maxSpeedMps: Math.max(averageSpeedMps, computeMaxPathSpeedMps(pathFixes)),
+      maxSpeedMps: Math.max(averageSpeedMps, computeMaxPathSpeedMps(pathPoints)),
       modeGuess: activity.mode ?? guessModeFromAverageSpeed(averageSpeedMps),
       modeHint: null,
     },

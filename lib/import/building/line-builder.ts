@@ -6,6 +6,8 @@ import type { PlaceLabel } from "@/lib/import/types";
 /** Stages one line. Stays, trips and pauses must be added in time order, which links trips to stays. */
 export interface LineBuilder {
   addFixes(fixes: readonly RawFix[]): void;
+  /** Makes the staged path points of `range`, its end included, fixes of the line. */
+  addPathFixes(range: TimeRange): void;
   addStay(range: TimeRange, center: Coordinate, label: PlaceLabel): void;
   addTrip(metrics: TripMetrics): void;
   addPause(range: TimeRange): void;
@@ -24,6 +26,7 @@ const INITIAL_TRIP_FIELDS = {
 export function createLineBuilder({ writer, lineRanges, summary }: ImportSession): LineBuilder {
   const lineId = generateId();
   let nextFixId = 0;
+  let lastPathMs = 0;
   let distanceM = 0;
   let fromStayId: string | null = null;
   /** Held back until it is known whether a stay follows. */
@@ -45,6 +48,13 @@ export function createLineBuilder({ writer, lineRanges, summary }: ImportSession
         writer.addRow("fixes", { lineId, id: nextFixId, ...fix });
         nextFixId += 1;
       }
+    },
+
+    addPathFixes({ startMs, endMs }) {
+      // A point at the boundary of two ranges is stored once.
+      const firstMs = Math.max(startMs, lastPathMs + 1);
+      writer.addRow("pathRanges", { lineId, firstMs, lastMs: endMs });
+      lastPathMs = endMs;
     },
 
     addStay({ startMs: arrivedAt, endMs: leftAt }, { lat, lon }, label) {

@@ -1,4 +1,4 @@
-import { readStagedRecords, type StagedRecord } from "@/lib/database/import-sources";
+import { copyPathFixes, readStagedRecords, type StagedRecord } from "@/lib/database/import-sources";
 import type { Coordinate, TimeRange } from "@/lib/domain/types";
 import { computeDistanceM } from "@/lib/geo/distance";
 import { buildActivityTrip } from "@/lib/import/building/activity-trip";
@@ -22,16 +22,15 @@ const MAX_BRIDGED_DISTANCE_M = 500;
 interface OpenLine extends TimeRange {
   builder: LineBuilder;
   endCoordinate: Coordinate;
-  lastFixMs: number;
 }
 
 function findEndpoint(
-  { record, pathFixes }: StagedRecord,
+  { record, pathPoints }: StagedRecord,
   side: "start" | "end",
 ): Coordinate | null {
   if (record.kind === "visit") return record.center;
   const index = side === "start" ? 0 : -1;
-  return record[side] ?? record.waypoints.at(index) ?? pathFixes.at(index) ?? null;
+  return record[side] ?? record.waypoints.at(index) ?? pathPoints.at(index) ?? null;
 }
 
 function areAdjacent(earlier: TimeRange, later: TimeRange): boolean {
@@ -75,7 +74,6 @@ export async function buildTimelineLines(
     const line = openLine ?? {
       builder: createLineBuilder(session),
       startMs: range.startMs,
-      lastFixMs: 0,
     };
     openLine = { ...line, endMs: range.endMs, endCoordinate: end };
     summary.addedCount += 1;
@@ -104,17 +102,14 @@ export async function buildTimelineLines(
     const end = ownEnd ?? nextStart ?? ownStart;
     if (start === null || end === null) return skipRecord(activity, "incomplete");
 
-    const { metrics, routeFixes } = buildActivityTrip(
+    const { metrics, waypointFixes } = buildActivityTrip(
       { ...activity, start, end },
-      staged.pathFixes,
+      staged.pathPoints,
     );
-    const line = extendLine(activity, start, end);
-    line.builder.addTrip(metrics);
-    // A path point at the boundary of two activities is stored once.
-    line.builder.addFixes(
-      routeFixes.filter((fix) => fix.t >= activity.startMs && fix.t > line.lastFixMs),
-    );
-    line.lastFixMs = routeFixes.at(-1)?.t ?? line.lastFixMs;
+    const { builder } = extendLine(activity, start, end);
+    builder.addTrip(metrics);
+    if (waypointFixes) builder.addFixes(waypointFixes);
+    else builder.addPathFixes(activity);
   }
 
   function addRecord(staged: StagedRecord, next: StagedRecord | null): void {
@@ -138,4 +133,6 @@ export async function buildTimelineLines(
   }
   if (current) addRecord(current, null);
   finishOpenLine();
+  await session.writer.flushRows();
+  await copyPathFixes(database);
 }

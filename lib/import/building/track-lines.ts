@@ -1,12 +1,8 @@
-import {
-  listStagedTrackFixes,
-  type PointSpan,
-  readStagedTracks,
-} from "@/lib/database/import-sources";
+import { listStagedTrackFixes, readStagedTracks } from "@/lib/database/import-sources";
 import { createLineBuilder, type LineBuilder } from "@/lib/import/building/line-builder";
 import type { ImportSession } from "@/lib/import/import-session";
 import { createRangeSet } from "@/lib/import/range-set";
-import type { ImportSummary } from "@/lib/import/types";
+import type { ImportSummary, PointSpan } from "@/lib/import/types";
 import { createSegmenter } from "@/lib/segmentation/segmenter";
 import type { Segment } from "@/lib/segmentation/types";
 

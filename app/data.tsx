@@ -7,6 +7,7 @@ import { DeleteRangeRow } from "@/components/data/delete-range-row";
 import { ExportRow } from "@/components/data/export-row";
 import { OverviewCard } from "@/components/data/overview-card";
 import { RestoreRow } from "@/components/data/restore-row";
+import { ImportRow } from "@/components/import/import-row";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { ListCard } from "@/components/ui/list-card";
 import { QueryFallback } from "@/components/ui/query-content";
@@ -33,6 +34,7 @@ export default function DataScreen(): ReactElement {
         </LabeledGroup>
         <LabeledGroup label={t("data.sections.incoming")}>
           <ListCard>
+            <ImportRow />
             <RestoreRow />
           </ListCard>
         </LabeledGroup>

@@ -1,7 +1,8 @@
-export type RefusalReason =
+type RefusalReason =
   | "empty"
   | "unsupported"
   | "archive"
+  | "backup"
   | "takeoutWithoutHistory"
   | "malformed"
   | "truncated"

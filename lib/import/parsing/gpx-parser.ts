@@ -12,12 +12,19 @@ const MAX_TRACK_GAP_MS = 7 * 24 * HOUR_MS;
 const ACCURACY_ELEMENTS = ["accuracy", "hAcc", "accuracy_horizontal"];
 const SPEED_ELEMENTS = ["speed"];
 
+/** The points of one `trk` element that lie within `MAX_TRACK_GAP_MS` of their predecessor. */
+interface TrackPart {
+  trackId: number;
+  lastFixMs: number;
+}
+
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: "@",
   removeNSPrefix: true,
   parseTagValue: false,
-  processEntities: false,
+  // Also enables character references, such as &#43; in a time zone offset.
+  htmlEntities: true,
   jPath: false,
 });
 
@@ -55,24 +62,30 @@ function parseTrackPoints(xml: string): ParsedNode[] {
 
 /** Reads the track points of a GPX document. Routes and waypoints are plans, and are ignored. */
 export function createGpxParser(sink: RecordSink): FileParser {
-  let trackId = 1;
+  let lastTrackId = 0;
   let segmentId = 0;
   let pendingPointsXml = "";
-  let track: { hasPoints: boolean; lastFixMs: number | null } = {
-    hasPoints: false,
-    lastFixMs: null,
-  };
+  let trackHasPoints = false;
+  let trackParts: TrackPart[] = [];
+
+  function assignTrackId(timeMs: number): number {
+    let part = trackParts.findLast(
+      ({ lastFixMs }) => Math.abs(timeMs - lastFixMs) <= MAX_TRACK_GAP_MS,
+    );
+    if (part === undefined) {
+      lastTrackId += 1;
+      part = { trackId: lastTrackId, lastFixMs: timeMs };
+      trackParts.push(part);
+    }
+    part.lastFixMs = timeMs;
+    return part.trackId;
+  }
 
   function emitPendingPoints(): void {
     if (pendingPointsXml === "") return;
-    for (const fix of parseTrackPoints(pendingPointsXml).map(convertTrackPoint)) {
-      if (fix !== null) {
-        if (Math.abs(fix.t - (track.lastFixMs ?? fix.t)) > MAX_TRACK_GAP_MS) trackId += 1;
-        track.lastFixMs = fix.t;
-      }
-      sink.addTrackPoint(fix, trackId, segmentId);
-    }
-    track.hasPoints = true;
+    for (const fix of parseTrackPoints(pendingPointsXml).map(convertTrackPoint))
+      sink.addTrackPoint(fix, fix ? assignTrackId(fix.t) : lastTrackId, segmentId);
+    trackHasPoints = true;
     pendingPointsXml = "";
   }
 
@@ -83,9 +96,9 @@ export function createGpxParser(sink: RecordSink): FileParser {
 
   function endTrack(): void {
     endSegment();
-    if (track.hasPoints && track.lastFixMs === null) sink.addRecord(null);
-    track = { hasPoints: false, lastFixMs: null };
-    trackId += 1;
+    if (trackHasPoints && trackParts.length === 0) sink.addRecord(null);
+    trackHasPoints = false;
+    trackParts = [];
   }
 
   const scanner = createXmlScanner({

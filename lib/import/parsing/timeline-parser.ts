@@ -1,9 +1,10 @@
+import { BACKUP_FORMAT_NAME } from "@/lib/backup/backup-format";
 import { ImportError } from "@/lib/import/import-error";
 import { createJsonScanner } from "@/lib/import/parsing/json-scanner";
 import { createLocationReader } from "@/lib/import/parsing/location-records";
 import { readPhoneSegment, readProfileCategories } from "@/lib/import/parsing/phone-export";
 import { readTimelineObject } from "@/lib/import/parsing/semantic-history";
-import type { ParsedNode } from "@/lib/import/parsing/values";
+import { type ParsedNode, parseText } from "@/lib/import/parsing/values";
 import type { FileParser, RecordSink } from "@/lib/import/types";
 
 const TIMELINE_ROOT_KEYS = [
@@ -19,6 +20,8 @@ const TAKEOUT_REMNANT_ROOT_KEYS = ["timelineEdits", "deviceSettings"];
 function assertTimelineRoot(root: ParsedNode): void {
   const hasKey = (key: string): boolean => root?.[key] !== undefined;
   if (Array.isArray(root) || TIMELINE_ROOT_KEYS.some(hasKey)) return;
+  if (parseText(root?.format) === BACKUP_FORMAT_NAME)
+    throw new ImportError("backup", `The root object has format ${BACKUP_FORMAT_NAME}`);
   throw new ImportError(
     TAKEOUT_REMNANT_ROOT_KEYS.some(hasKey) ? "takeoutWithoutHistory" : "unsupported",
     `The root object has none of the keys ${TIMELINE_ROOT_KEYS.join(", ")}`,

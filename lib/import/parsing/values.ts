@@ -7,6 +7,7 @@ export type ParsedNode = { readonly [key: string]: ParsedNode } | null | undefin
 
 /** Earlier times are placeholders of a receiver without a clock: 1901, 1970, 1980 or 1989. */
 const MIN_TIME_MS = Date.UTC(1990, 0, 2);
+const MAX_TIME_MS = Date.UTC(2100, 0);
 const DATE_TIME_PATTERN =
   /^(\d{4})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])[T ]([01]\d|2[0-4]):([0-5]\d)(?::([0-5]\d|60)(\.\d+)?)? ?(?:Z|UTC|([+-])([01]\d):?([0-5]\d)?)?$/i;
 const LAT_LNG_PATTERN = /^(?:geo:)?([^°,]+)°? ?,([^°,;]+)°?(?:[,;]|$)/;
@@ -55,7 +56,7 @@ function parseEpochTime(value: unknown): number | null {
 /** Reads an ISO 8601 time, which is UTC without a zone, or epoch seconds or milliseconds. */
 export function parseTime(value: unknown): number | null {
   const timeMs = parseDateTime(parseText(value) ?? "") ?? parseEpochTime(value);
-  return timeMs !== null && timeMs >= MIN_TIME_MS ? timeMs : null;
+  return timeMs !== null && timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
 }
 
 export function parseTimeRange(start: unknown, end: unknown): TimeRange | null {

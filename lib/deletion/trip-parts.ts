@@ -1,4 +1,6 @@
+import { addMissingEndpoints } from "@/lib/domain/route-endpoints";
 import type { Coordinate, RawFix, TripMetrics } from "@/lib/domain/types";
+import { getLastFix } from "@/lib/segmentation/steps";
 import { computeTripMetrics } from "@/lib/segmentation/trip-metrics";
 
 const DISTANCE_TOLERANCE_M = 1;
@@ -8,12 +10,6 @@ interface PartBounds {
   endAt: number;
   start: Coordinate;
   end: Coordinate;
-}
-
-/** False for an imported trip whose file stated a distance that its few fixes do not add up to. */
-function isMeasuredFromFixes(trip: TripMetrics, fixes: readonly RawFix[]): boolean {
-  if (fixes.length === 0) return false;
-  return Math.abs(computeTripMetrics(fixes).distanceM - trip.distanceM) <= DISTANCE_TOLERANCE_M;
 }
 
 function prorateTrip(trip: TripMetrics, { startAt, endAt, start, end }: PartBounds): TripMetrics {
@@ -44,9 +40,12 @@ export function splitTripMetrics(
   const { startAt, endAt, modeGuess, modeHint } = trip;
   const start = { lat: trip.startLat, lon: trip.startLon };
   const end = { lat: trip.endLat, lon: trip.endLon };
-  const earlierFixes = fixes.filter((fix) => fix.t < timeMs);
-  const laterFixes = fixes.filter((fix) => fix.t >= timeMs);
-  const isMeasured = isMeasuredFromFixes(trip, fixes);
+  const route = addMissingEndpoints(fixes, { startAt, endAt, start, end });
+  const earlierFixes = route.filter((fix) => fix.t < timeMs);
+  const laterFixes = route.filter((fix) => fix.t >= timeMs);
+  // An imported trip can have a stated distance that its few fixes do not add up to.
+  const isMeasured =
+    Math.abs(computeTripMetrics(route).distanceM - trip.distanceM) <= DISTANCE_TOLERANCE_M;
 
   function measurePart(partFixes: readonly RawFix[], bounds: PartBounds): TripMetrics {
     return isMeasured && partFixes.length > 1
@@ -55,7 +54,7 @@ export function splitTripMetrics(
   }
 
   return [
-    measurePart(earlierFixes, { startAt, endAt: timeMs, start, end: earlierFixes.at(-1) ?? start }),
-    measurePart(laterFixes, { startAt: timeMs, endAt, start: laterFixes.at(0) ?? end, end }),
+    measurePart(earlierFixes, { startAt, endAt: timeMs, start, end: getLastFix(earlierFixes) }),
+    measurePart(laterFixes, { startAt: timeMs, endAt, start: laterFixes[0], end }),
   ];
 }

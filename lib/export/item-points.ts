@@ -1,25 +1,13 @@
 import { type FixTuple, readFixPages } from "@/lib/database/fix-pages";
-import type { Coordinate, RawFix } from "@/lib/domain/types";
+import { addMissingEndpoints } from "@/lib/domain/route-endpoints";
+import type { RawFix } from "@/lib/domain/types";
 import type { ExportItem } from "@/lib/export/types";
 import { yieldAfterTimeSlice } from "@/lib/files/event-loop";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 const POINTS_PER_CHUNK = 500;
 
-function listMissingEndpoint(
-  coordinate: Coordinate | null,
-  t: number,
-  nearestFix: RawFix | undefined,
-): RawFix[] {
-  if (coordinate === null || nearestFix?.t === t) return [];
-  const { lat, lon } = coordinate;
-  return [{ t, lat, lon, accuracyM: null, speedMps: null, altitudeM: null }];
-}
-
-/**
- * Returns the item's fixes, with a point added at each end that has no fix: a stay can outlast its
- * last fix, and an imported item can have none.
- */
+/** Returns the item's points, from its start to its end. */
 export async function loadItemPoints(database: SqlDatabase, item: ExportItem): Promise<RawFix[]> {
   const fixes: RawFix[] = [];
   for await (const page of readFixPages(database, item.lineId, item.firstFixMs, item.lastFixMs)) {
@@ -28,10 +16,10 @@ export async function loadItemPoints(database: SqlDatabase, item: ExportItem): P
       fixes.push({ t, lat, lon, accuracyM, speedMps, altitudeM });
     await yieldAfterTimeSlice();
   }
-  return listMissingEndpoint(item.startCoordinate, item.startMs, fixes.at(0)).concat(
-    fixes,
-    listMissingEndpoint(item.endCoordinate, item.endMs, fixes.at(-1)),
-  );
+  // During a signal gap a stay continues at its last fix, which is where the next trip starts.
+  const end = (item.kind === "stay" && fixes.at(-1)) || item.endCoordinate;
+  const { startMs: startAt, endMs: endAt, startCoordinate: start } = item;
+  return addMissingEndpoints(fixes, { startAt, endAt, start, end });
 }
 
 /** Yields `points.map(formatPoint).join(separator)` in pieces, so that a long route does not block the thread. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CountFigures } from "@/components/data/count-figures";
+import { CountsCard } from "@/components/data/counts-card";
 import { FileTaskSheet } from "@/components/data/file-task-sheet";
 import { SheetRow } from "@/components/data/sheet-row";
 import { AppText } from "@/components/ui/app-text";
@@ -20,7 +20,7 @@ function BackupSheet({ onClose }: { onClose: () => void }): ReactElement {
       ) : (
         <>
           <AppText color="textSecondary">{t("data.backup.body")}</AppText>
-          {counts && <CountFigures counts={counts} />}
+          {counts && <CountsCard counts={counts} />}
           <Banner icon="lock-open-variant-outline" message={t("data.backup.unencrypted")} />
         </>
       )}

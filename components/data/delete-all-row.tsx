@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CountFigures } from "@/components/data/count-figures";
+import { CountsCard } from "@/components/data/counts-card";
 import { DeletionSheet } from "@/components/data/deletion-sheet";
 import { SheetRow } from "@/components/data/sheet-row";
 import { AppText } from "@/components/ui/app-text";
@@ -24,7 +24,7 @@ export function DeleteAllRow(): ReactElement {
           onClose={closeSheet}
         >
           <AppText color="textSecondary">{t("data.deleteAll.body")}</AppText>
-          {counts && <CountFigures counts={counts} />}
+          {counts && <CountsCard counts={counts} />}
         </DeletionSheet>
       )}
     />

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { SheetActions } from "@/components/data/sheet-actions";
 import { TaskSheet } from "@/components/data/task-sheet";
 import { AppText } from "@/components/ui/app-text";
-import { ListCard } from "@/components/ui/list-card";
-import { ListRow } from "@/components/ui/list-row";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
 import { useDataTask } from "@/hooks/use-data-task";
 import { useAppDispatch } from "@/hooks/use-runtime";
 import { useToast } from "@/hooks/use-toast";
@@ -63,9 +63,12 @@ export function FileTaskSheet({
     >
       {writtenFile ? (
         <>
-          <ListCard>
-            <ListRow icon="file-check-outline" title={isolateText(writtenFile.name)} />
-          </ListCard>
+          <Card className="flex-row items-center gap-3 p-3">
+            <IconTile icon="file-check-outline" />
+            <AppText variant="secondary" weight="semibold" className="flex-1">
+              {isolateText(writtenFile.name)}
+            </AppText>
+          </Card>
           <AppText color="textSecondary">{t("data.file.temporary")}</AppText>
           <SheetActions
             secondary={{ label: t("data.file.shareAgain"), onPress: () => shareFile(writtenFile) }}

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CountFigures } from "@/components/data/count-figures";
-import { Card } from "@/components/ui/card";
+import { CountsCard } from "@/components/data/counts-card";
 import { Figure } from "@/components/ui/figure";
 import { useFormatter } from "@/hooks/use-formatter";
 import type { HistoryOverview } from "@/lib/database/history-counts";
@@ -15,15 +14,13 @@ export function OverviewCard({ overview }: { overview: HistoryOverview }): React
   const { lines, places } = overview.counts;
   const sizeMb = overview.sizeBytes / BYTES_PER_MB;
   return (
-    <Card>
-      <CountFigures counts={{ lines, places }}>
-        <Figure
-          value={formatDecimal(sizeMb, sizeMb < 10 ? 1 : 0)}
-          unit={t("data.megabytes")}
-          label={t("data.onThisPhone")}
-          className="grow"
-        />
-      </CountFigures>
-    </Card>
+    <CountsCard counts={{ lines, places }}>
+      <Figure
+        value={formatDecimal(sizeMb, sizeMb < 10 ? 1 : 0)}
+        unit={t("data.megabytes")}
+        label={t("data.onThisPhone")}
+        className="grow"
+      />
+    </CountsCard>
   );
 }

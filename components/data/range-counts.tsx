@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CountFigures } from "@/components/data/count-figures";
+import { CountsCard } from "@/components/data/counts-card";
 import { Banner } from "@/components/ui/banner";
 import type { HistoryCounts } from "@/lib/database/history-counts";
 
@@ -29,12 +29,10 @@ export function RangeCounts({ query, emptyMessage }: RangeCountsProps): ReactEle
     return <Banner icon="alert-circle-outline" message={t("common.loadError")} actions={actions} />;
   }
   return (
-    <View className="min-h-14 justify-center">
+    <View className="min-h-[76px] justify-center">
       {query.data &&
         (hasCountedRows(query) ? (
-          <View className="px-1">
-            <CountFigures counts={query.data} />
-          </View>
+          <CountsCard counts={query.data} />
         ) : (
           <Banner tone="neutral" icon="calendar-blank-outline" message={emptyMessage} />
         ))}

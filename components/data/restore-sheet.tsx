@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CountFigures } from "@/components/data/count-figures";
+import { CountsCard } from "@/components/data/counts-card";
 import { DestructiveActions } from "@/components/data/destructive-actions";
 import { type TaskPresentation, TaskSheet } from "@/components/data/task-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
-import { Card } from "@/components/ui/card";
 import { type DataTask, useDataTask } from "@/hooks/use-data-task";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useAppDispatch } from "@/hooks/use-runtime";
@@ -21,17 +20,13 @@ function BackupContents({ inspection }: { inspection: BackupInspection }): React
   const { t } = useTranslation();
   const { formatDate, formatClockTime } = useFormatter();
   const { createdAt, rowCounts, withheldSettings } = inspection;
+  const caption = t("data.restore.madeAt", {
+    date: formatDate(createdAt, "dayMonthYear"),
+    time: formatClockTime(createdAt),
+  });
   return (
     <>
-      <Card className="gap-2">
-        <AppText variant="secondary" weight="semibold" color="textSecondary">
-          {t("data.restore.madeAt", {
-            date: formatDate(createdAt, "dayMonthYear"),
-            time: formatClockTime(createdAt),
-          })}
-        </AppText>
-        <CountFigures counts={rowCounts} />
-      </Card>
+      <CountsCard counts={rowCounts} caption={caption} />
       <AppText color="textSecondary">{t("data.restore.body")}</AppText>
       {withheldSettings.map((setting) => (
         <Banner

@@ -11,10 +11,16 @@ interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onB
   label: string;
   value: string;
   errorMessage?: string | null;
+  isDestructive?: boolean;
 }
 
 /** A multiline field with a `maxLength` shows its character count. */
-export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  errorMessage,
+  isDestructive,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { palette, direction } = useAppearance();
   const { value, multiline, maxLength } = inputProps;
@@ -29,7 +35,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
         className={mergeClassNames(
           "rounded-2xl border border-outline bg-cardBackground p-px",
           isFocused && "border-2 border-brand p-0",
-          errorMessage && "border-2 border-dangerText p-0",
+          (errorMessage || (isFocused && isDestructive)) && "border-2 border-dangerText p-0",
         )}
       >
         <TextInput

@@ -1,6 +1,6 @@
 import { AppRoot } from "@/components/root/app-root";
 import { PALETTES } from "@/constants/palettes";
-import { LANGUAGE_PROFILES, type TextDirection } from "@/lib/i18n/languages";
+import { LANGUAGE_PROFILES } from "@/lib/i18n/languages";
 import type { RuntimeLoader } from "@/lib/runtime/runtime-loader";
 import type { Settings } from "@/lib/settings/settings-schema";
 import { observeStore } from "@/lib/store/observe-store";
@@ -23,17 +23,8 @@ function useObservedSettings({ loadRuntime }: RuntimeLoader): Settings | null {
   return settings;
 }
 
-/** react-native-web mirrors by the `dir` attribute of a view, which React Native's types lack. */
-const DirectedApp = memo(function DirectedApp(props: {
-  runtimeLoader: RuntimeLoader;
-  direction: TextDirection;
-}): ReactElement {
-  return (
-    <View testID="app" style={{ flex: 1 }} {...{ dir: props.direction }}>
-      <AppRoot runtimeLoader={props.runtimeLoader} />
-    </View>
-  );
-});
+/** ExpoRoot remounts every screen when it renders again. */
+const MemoizedAppRoot = memo(AppRoot);
 
 export function PhoneFrame({ session }: { session: DevSession }): ReactElement {
   usePollingRender();
@@ -45,7 +36,10 @@ export function PhoneFrame({ session }: { session: DevSession }): ReactElement {
   useEffect(() => emulateFontScale(fontScale), [fontScale]);
   return (
     <main className="phone" dir={direction} lang={language} style={{ color }}>
-      <DirectedApp key={launchCount} runtimeLoader={runtimeLoader} direction={direction} />
+      {/* react-native-web mirrors by the `dir` attribute, which React Native's types lack. */}
+      <View testID="app" style={{ flex: 1 }} {...{ dir: direction }}>
+        <MemoizedAppRoot key={launchCount} runtimeLoader={runtimeLoader} />
+      </View>
       <div className="status-bar" aria-hidden>
         <span>{format(device.clock.getNowMs(), "HH:mm")}</span>
         <span

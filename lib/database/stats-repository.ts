@@ -27,6 +27,7 @@ export function sumTripsByBucket(
 
 /** Counts the distinct places of the visible stays and trip endpoints in `range`. */
 export async function countVisitedPlaces(database: SqlDatabase, range: TimeRange): Promise<number> {
+  // The unary plus keeps the planner on the time index, and off the stay id indexes.
   const [{ placeCount }] = await database.queryRows<{ placeCount: number }>(
     `SELECT count(placeId) AS placeCount FROM (
        SELECT placeId FROM visibleStays WHERE ${STAY_OVERLAP_CONDITION}

@@ -6,7 +6,7 @@ const BAR_WIDTH_PER_SLOT = 0.62;
 const MAX_BAR_WIDTH = 32;
 /** Keeps a walk visible beside a flight. */
 const MIN_SEGMENT_HEIGHT = 2;
-const SEGMENT_GAP = 1.5;
+const SEGMENT_GAP = 1;
 
 interface Rectangle extends Size {
   x: number;

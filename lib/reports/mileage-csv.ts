@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import type { Database } from "@/lib/database/database";
 import type { Coordinate, Place } from "@/lib/domain/types";
 import { CSV_BYTE_ORDER_MARK, formatCsvRows } from "@/lib/export/csv-text";
+import { writeShareableFile } from "@/lib/files/shareable-file";
 import {
   loadMileageEntries,
   type MileageEntry,
@@ -93,7 +94,7 @@ export async function buildMileageCsv(
   return CSV_BYTE_ORDER_MARK + formatCsvRows([[...COLUMNS], ...rows]);
 }
 
-/** Writes the CSV and opens the share sheet. A failed write leaves no file behind. */
+/** Writes the CSV and opens the share sheet. */
 export async function shareMileageCsv(
   database: Database,
   fileService: FileService,
@@ -101,12 +102,12 @@ export async function shareMileageCsv(
   t: TFunction,
 ): Promise<void> {
   const csvText = await buildMileageCsv(database, request, t);
-  const file = fileService.createOutputFile(`metromio-mileage-${getPeriodKey(request.period)}.csv`);
-  try {
-    file.appendText(csvText);
-  } catch (error) {
-    file.discardFile();
-    throw error;
-  }
-  await file.shareFile("text/csv");
+  const description = {
+    name: `metromio-mileage-${getPeriodKey(request.period)}.csv`,
+    mimeType: "text/csv",
+  };
+  const file = await writeShareableFile(fileService, description, async (output) =>
+    output.appendText(csvText),
+  );
+  await file.openShareSheet();
 }

@@ -2,8 +2,6 @@
  * Distances and amounts are integers in hundredths, the precision at which they are shown.
  * So every row's distance times the rate gives its amount, and the rows add up to the totals.
  */
-import Decimal from "decimal.js";
-
 import type { Database } from "@/lib/database/database";
 import {
   countSuggestedDrives,
@@ -15,7 +13,7 @@ import {
 } from "@/lib/database/mileage-repository";
 import { loadPlacesById } from "@/lib/database/place-repository";
 import type { Place } from "@/lib/domain/types";
-import { computeAmountHundredths, sumAmountHundredths } from "@/lib/reports/mileage-rate";
+import { type AmountCalculator, createAmountCalculator } from "@/lib/reports/mileage-rate";
 import { getPeriodRange } from "@/lib/reports/periods";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 import type { Settings } from "@/lib/settings/settings-schema";
@@ -66,23 +64,25 @@ export async function loadMileageEntries(
     connection,
     trips.flatMap((trip) => [trip.originPlaceId, trip.destinationPlaceId]),
   );
-  const rate = mileageRate === null ? null : new Decimal(mileageRate);
+  const computeAmount = createAmountCalculator(mileageRate);
   return trips.map((trip) => ({
     trip,
     origin: placesById.get(trip.originPlaceId) ?? null,
     destination: placesById.get(trip.destinationPlaceId) ?? null,
-    amountHundredths: rate && computeAmountHundredths(trip.distanceHundredths, rate),
+    amountHundredths: computeAmount && computeAmount(trip.distanceHundredths),
   }));
 }
 
-function sumDrives(distancesHundredths: number[], mileageRate: string | null): MileageTotal {
+function sumDrives(
+  distancesHundredths: readonly number[],
+  computeAmount: AmountCalculator | null,
+): MileageTotal {
   return {
     tripCount: distancesHundredths.length,
     distanceHundredths: distancesHundredths.reduce((sum, distance) => sum + distance, 0),
     amountHundredths:
-      mileageRate === null
-        ? null
-        : sumAmountHundredths(distancesHundredths, new Decimal(mileageRate)),
+      computeAmount &&
+      distancesHundredths.reduce((sum, distance) => sum + computeAmount(distance), 0),
   };
 }
 
@@ -92,6 +92,7 @@ export function loadMileageLog(
 ): Promise<MileageLog> {
   const { period, mileageRate, rateUnit } = request;
   const range = getPeriodRange(period);
+  const computeAmount = createAmountCalculator(mileageRate);
   return database.runExclusively(async (connection) => {
     const { business, personal, unmarked } = await listDriveDistances(connection, {
       range,
@@ -99,9 +100,9 @@ export function loadMileageLog(
     });
     return {
       totals: {
-        business: sumDrives(business, mileageRate),
-        personal: sumDrives(personal, mileageRate),
-        unmarked: sumDrives(unmarked, mileageRate),
+        business: sumDrives(business, computeAmount),
+        personal: sumDrives(personal, computeAmount),
+        unmarked: sumDrives(unmarked, computeAmount),
       },
       driveCount: business.length + personal.length + unmarked.length,
       suggestedDriveCount: await countSuggestedDrives(connection, range),

@@ -26,16 +26,19 @@ export function parseRateInput(text: string): RateInputResult {
     : { error: "tooPrecise" };
 }
 
-/** Returns distance × `rate`, rounded half up. Distance and result are both in hundredths. */
-export function computeAmountHundredths(distanceHundredths: number, rate: Decimal): number {
-  return rate.times(distanceHundredths).toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber();
-}
+/** Returns distance × rate, rounded half up. Distance and amount are both in hundredths. */
+export type AmountCalculator = (distanceHundredths: number) => number;
 
-/** Returns the sum of the rounded amounts. It multiplies once per distinct distance. */
-export function sumAmountHundredths(distancesHundredths: readonly number[], rate: Decimal): number {
-  const amountsByDistance: Record<number, number> = {};
-  return distancesHundredths.reduce((sum, distance) => {
-    amountsByDistance[distance] ??= computeAmountHundredths(distance, rate);
-    return sum + amountsByDistance[distance];
-  }, 0);
+/** Returns null without a `rate`. The calculator is memoized, because most distances recur. */
+export function createAmountCalculator(rate: string | null): AmountCalculator | null {
+  if (rate === null) return null;
+  const decimalRate = new Decimal(rate);
+  const amountsByDistance = new Map<number, number>();
+  return (distanceHundredths) => {
+    const amountHundredths =
+      amountsByDistance.get(distanceHundredths) ??
+      decimalRate.times(distanceHundredths).toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber();
+    amountsByDistance.set(distanceHundredths, amountHundredths);
+    return amountHundredths;
+  };
 }

@@ -9,7 +9,7 @@ import { useAppearance } from "@/hooks/use-appearance";
 import type { TimeRange } from "@/lib/domain/types";
 import { layOutBar } from "@/lib/reports/bar-geometry";
 
-export const PLOT_HEIGHT = 138;
+export const PLOT_HEIGHT = 126;
 /** Room above the top grid line, for its label and for segments drawn at their minimum height. */
 export const PLOT_TOP_MARGIN = 18;
 const MAX_CORNER_RADIUS = 5;

@@ -19,6 +19,7 @@ function CurrencyField(): ReactElement {
   return (
     <EmphasisTextField
       label={t("mileage.currency")}
+      placeholder="$ € ₹"
       maxLength={MAX_CURRENCY_LABEL_LENGTH}
       value={draftText ?? currencyLabel ?? ""}
       onChangeText={(text) => {

@@ -25,21 +25,24 @@ export function DistanceCard({ stats, onOpenBucket }: DistanceCardProps): ReactE
   const { t } = useTranslation();
   const { formatDecimal, formatQuantity, getLongLength } = useFormatter();
   const [units] = useSetting("units");
+  const modes = stats.modeDistances.map(({ mode }) => mode);
   const bars = stats.bars.map(({ startMs, endMs, distanceM, modeDistances }) => ({
     startMs,
     endMs,
     valueLabel: formatQuantity(getLongLength(distanceM)),
-    segments: modeDistances.map((modeDistance) => ({
-      value: modeDistance.distanceM / METERS_PER_UNIT[units],
-      color: modeDistance.mode,
-    })),
+    // Every bar stacks its modes in the order of the legend.
+    segments: [...modeDistances]
+      .sort((first, second) => modes.indexOf(first.mode) - modes.indexOf(second.mode))
+      .map((entry) => ({ value: entry.distanceM / METERS_PER_UNIT[units], color: entry.mode })),
   }));
   return (
     <Card className="gap-1">
-      <View className="flex-row flex-wrap items-start justify-between gap-2">
+      <View className="flex-row flex-wrap items-start gap-2">
         <Figure variant="display" {...getLongLength(stats.distanceM)} label={t("trip.distance")} />
         {stats.distanceChangePercent !== null && (
-          <ComparisonChip period={stats.period} changePercent={stats.distanceChangePercent} />
+          <View className="shrink grow basis-32 items-end">
+            <ComparisonChip period={stats.period} changePercent={stats.distanceChangePercent} />
+          </View>
         )}
       </View>
       <BarChart
@@ -51,7 +54,7 @@ export function DistanceCard({ stats, onOpenBucket }: DistanceCardProps): ReactE
         onOpenBucket={onOpenBucket}
         renderLegend={(selectedIndex) => (
           <ModeLegend
-            modes={stats.modeDistances.map(({ mode }) => mode)}
+            modes={modes}
             modeDistances={
               (selectedIndex === null ? stats : stats.bars[selectedIndex]).modeDistances
             }

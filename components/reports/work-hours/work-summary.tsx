@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { BarChart } from "@/components/reports/chart/bar-chart";
 import type { ChartBar } from "@/components/reports/chart/bar-plot";
+import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { EmptyStateCard } from "@/components/ui/empty-state";
-import { Figure } from "@/components/ui/figure";
 import { useFormatter } from "@/hooks/use-formatter";
 import type { ReportPeriod } from "@/hooks/use-report-period";
-import { joinDetails } from "@/lib/i18n/text";
+import { joinDetails, joinSpokenDetails } from "@/lib/i18n/text";
 import { getPeriodKey } from "@/lib/reports/periods";
 import type { WorkHours } from "@/lib/reports/work-hours";
 import { HOUR_MS } from "@/lib/time/durations";
@@ -21,7 +22,7 @@ interface WorkSummaryProps {
 
 export function WorkSummary({ workHours, onOpenBucket }: WorkSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeSpan, getTimeSpan } = useFormatter();
+  const { formatTimeSpan } = useFormatter();
   if (workHours.dayCount === 0) {
     return (
       <EmptyStateCard
@@ -32,6 +33,11 @@ export function WorkSummary({ workHours, onOpenBucket }: WorkSummaryProps): Reac
     );
   }
 
+  const duration = formatTimeSpan(workHours.durationMs);
+  const label = joinDetails(
+    t("workHours.atWork"),
+    t("workHours.dayCount", { count: workHours.dayCount }),
+  );
   const bars = workHours.bars.map(({ startMs, endMs, durationMs }): ChartBar => ({
     startMs,
     endMs,
@@ -40,14 +46,14 @@ export function WorkSummary({ workHours, onOpenBucket }: WorkSummaryProps): Reac
   }));
   return (
     <Card className="gap-1">
-      <Figure
-        variant="display"
-        {...getTimeSpan(workHours.durationMs)}
-        label={joinDetails(
-          t("workHours.atWork"),
-          t("workHours.dayCount", { count: workHours.dayCount }),
-        )}
-      />
+      <View accessible aria-label={joinSpokenDetails(label, duration)}>
+        <AppText variant="display" maxFontSizeMultiplier={1.5}>
+          {duration}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {label}
+        </AppText>
+      </View>
       <BarChart
         key={getPeriodKey(workHours.period)}
         bars={bars}

@@ -2,12 +2,14 @@ import { getDay } from "date-fns";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { WeekdayInitial } from "@/components/calendar/day-cell";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
 import { useWeekDays } from "@/hooks/use-week-days";
+import { getDayKey } from "@/lib/time/days";
 
 interface WeekdayPickerProps {
   /** 0 is Sunday. */
@@ -17,7 +19,7 @@ interface WeekdayPickerProps {
 
 /** The week as a line with seven stations, each of which is a checkbox. */
 export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElement {
-  const { formatDate, formatWeekdayInitial } = useFormatter();
+  const { formatDate } = useFormatter();
   const playFeedback = useHapticFeedback();
   const weekDaysMs = useWeekDays();
 
@@ -27,8 +29,8 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   }
 
   return (
-    <View className="flex-row items-center">
-      <View className="absolute end-[7%] start-[7%] h-1.5 bg-outline" />
+    <View className="mb-2 flex-row">
+      <View className="absolute bottom-[13px] end-[7%] start-[7%] h-1.5 bg-outline" />
       {weekDaysMs.map((dayMs) => {
         const isSelected = days.includes(getDay(dayMs));
         return (
@@ -38,22 +40,16 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
             aria-label={formatDate(dayMs, "weekday")}
             aria-checked={isSelected}
             onPress={() => toggleDay(getDay(dayMs))}
-            className="min-w-0 flex-1 items-center justify-center"
+            className="min-w-0 flex-1 items-center justify-end gap-1"
           >
+            <WeekdayInitial dayKey={getDayKey(dayMs)} />
             <View
               className={mergeClassNames(
-                "min-h-9 min-w-9 items-center justify-center rounded-full border-2",
+                "h-8 w-8 items-center justify-center rounded-full border-[3px]",
                 isSelected ? "border-brand bg-brand" : "border-textSecondary bg-cardBackground",
               )}
             >
-              <AppText
-                variant="secondary"
-                weight="bold"
-                color={isSelected ? "onBrand" : "textSecondary"}
-                maxFontSizeMultiplier={1.3}
-              >
-                {formatWeekdayInitial(dayMs)}
-              </AppText>
+              {isSelected && <Icon name="check-bold" size={18} color="onBrand" />}
             </View>
           </Touchable>
         );

@@ -6,29 +6,37 @@ import type { ReminderScheduler, WeeklyTime } from "@/lib/services/reminder-sche
 const CHANNEL_ID = "reminders";
 const IDENTIFIER_PREFIX = "reminder-";
 
-function scheduleReminder(
-  { weekday, hour, minute }: WeeklyTime,
-  { title, body }: NotificationText,
-): Promise<string> {
+function buildIdentifier({ weekday, hour, minute }: WeeklyTime): string {
+  return `${IDENTIFIER_PREFIX}${weekday}-${hour}-${minute}`;
+}
+
+function scheduleReminder(time: WeeklyTime, { title, body }: NotificationText): Promise<string> {
   return Notifications.scheduleNotificationAsync({
-    identifier: `${IDENTIFIER_PREFIX}${weekday}-${hour}-${minute}`,
+    identifier: buildIdentifier(time),
     content: { title, body, sound: true },
     trigger: {
+      ...time,
       type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
       channelId: CHANNEL_ID,
       // expo-notifications numbers the weekdays from 1 (Sunday).
-      weekday: weekday + 1,
-      hour,
-      minute,
+      weekday: time.weekday + 1,
     },
   });
+}
+
+/** The other reminders are replaced in place, so that a process kill midway loses none. */
+async function cancelRemindersExcept(times: WeeklyTime[]): Promise<void> {
+  const keptIdentifiers = times.map(buildIdentifier);
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (identifier.startsWith(IDENTIFIER_PREFIX) && !keptIdentifiers.includes(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
 }
 
 export function createExpoReminderScheduler(): ReminderScheduler {
   return {
     async replaceSchedule(times, text) {
-      // Reminders are the only notifications that the app schedules ahead.
-      await Notifications.cancelAllScheduledNotificationsAsync();
+      await cancelRemindersExcept(times);
       if (times.length === 0) return;
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: text.channelName,

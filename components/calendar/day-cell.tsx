@@ -14,7 +14,8 @@ import type { ModeDistance } from "@/lib/timeline/day-summaries";
 
 const MAX_BAR_MODE_COUNT = 3;
 /** Seven columns share the screen width, which bounds their text. */
-const MAX_CELL_FONT_SCALE = 1.5;
+const MAX_DAY_FONT_SCALE = 1.5;
+const MAX_WEEKDAY_FONT_SCALE = 1.1;
 
 function ModeBar({ modeDistances }: { modeDistances?: ModeDistance[] }): ReactElement {
   const { palette } = useAppearance();
@@ -40,7 +41,7 @@ export function WeekdayInitial({ dayKey }: { dayKey: DayKey }): ReactElement {
       weight="regular"
       color="textSecondary"
       isCentered
-      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
     >
       {formatWeekdayInitial(getDayStartMs(dayKey))}
     </AppText>
@@ -91,7 +92,7 @@ export function DayCell({
         weight="bold"
         color={dayKey === todayKey && !isSelected ? "brand" : "textPrimary"}
         isNumeric
-        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
         className="pb-0.5"
       >
         {formatDecimal(new Date(dayStartMs).getDate())}

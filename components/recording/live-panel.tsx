@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
-import { Figure } from "@/components/ui/figure";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Figure, type FigureProps } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icons";
 import type { ColorToken } from "@/constants/palettes";
@@ -34,10 +34,11 @@ const SIGNAL_INDICATORS = {
   paused: { icon: "crosshairs-off", color: "onEmphasisSecondary" },
 } as const satisfies Record<string, IndicatorStyle>;
 
-const FIGURE_PROPS = {
-  variant: "display",
-  isOnEmphasis: true,
-  className: "min-w-[46%] grow",
+/** Below this window width the figures shrink, so that they and the buttons stay side by side. */
+const MIN_REGULAR_WIDTH = 360;
+const LAYOUTS = {
+  regular: { figureVariant: "display", columnClassName: "min-w-[46%] max-w-full grow" },
+  compact: { figureVariant: "figure", columnClassName: "min-w-[40%] max-w-full grow" },
 } as const;
 
 function Indicator({ icon, color, label }: IndicatorStyle & { label: string }): ReactElement {
@@ -52,13 +53,16 @@ function Indicator({ icon, color, label }: IndicatorStyle & { label: string }): 
 }
 
 /** A component of its own, so that the tick re-renders nothing else. */
-function ElapsedFigure({ activeLine }: { activeLine: ActiveLineStatus }): ReactElement {
+function ElapsedFigure({
+  activeLine,
+  ...figureProps
+}: { activeLine: ActiveLineStatus } & Omit<FigureProps, "value" | "label">): ReactElement {
   const { t } = useTranslation();
   const { formatStopwatch } = useFormatter();
   const nowMs = useCurrentTime(SECOND_MS);
   return (
     <Figure
-      {...FIGURE_PROPS}
+      {...figureProps}
       value={formatStopwatch(getElapsedMs(activeLine, nowMs))}
       label={t("recording.elapsed")}
     />
@@ -71,6 +75,10 @@ export function LivePanel({ activeLine }: { activeLine: ActiveLineStatus }): Rea
   const { getLength } = useFormatter();
   const playFeedback = useHapticFeedback();
   const hasAccess = useAppSelector(selectAccessObstacle) === null;
+  const { width } = useWindowDimensions();
+  const { figureVariant, columnClassName } =
+    LAYOUTS[width < MIN_REGULAR_WIDTH ? "compact" : "regular"];
+  const figureProps = { variant: figureVariant, isOnEmphasis: true, className: columnClassName };
   const isPaused = activeLine.state === "paused";
   const recordingSignal = hasAccess ? activeLine.signal : "unavailable";
   const signal = isPaused ? "paused" : recordingSignal;
@@ -85,8 +93,8 @@ export function LivePanel({ activeLine }: { activeLine: ActiveLineStatus }): Rea
         <Indicator {...SIGNAL_INDICATORS[signal]} label={t(`recording.signal.${signal}`)} />
       </View>
       <View className="flex-row flex-wrap gap-x-3">
-        <ElapsedFigure activeLine={activeLine} />
-        <Figure {...FIGURE_PROPS} {...getLength(activeLine.distanceM)} label={t("trip.distance")} />
+        <ElapsedFigure {...figureProps} activeLine={activeLine} />
+        <Figure {...figureProps} {...getLength(activeLine.distanceM)} label={t("trip.distance")} />
       </View>
       <ButtonRow>
         <Button
@@ -97,7 +105,7 @@ export function LivePanel({ activeLine }: { activeLine: ActiveLineStatus }): Rea
             playFeedback("impact");
             void (isPaused ? recorder.resumeLine() : recorder.pauseLine());
           }}
-          className={ROW_BUTTON_CLASS_NAME}
+          className={`${columnClassName} gap-1 px-2`}
         />
         <Button
           variant="emphasis"
@@ -107,7 +115,7 @@ export function LivePanel({ activeLine }: { activeLine: ActiveLineStatus }): Rea
             playFeedback("success");
             void recorder.endLine();
           }}
-          className={ROW_BUTTON_CLASS_NAME}
+          className={`${columnClassName} gap-1 px-2`}
         />
       </ButtonRow>
     </View>

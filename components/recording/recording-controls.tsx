@@ -22,7 +22,7 @@ function StartButton(): ReactElement {
         playFeedback("impact");
         void startFlow.requestStart();
       }}
-      className="min-h-[68px] flex-row items-center justify-center gap-2 px-4"
+      className="min-h-[68px] flex-row items-center justify-center gap-2 px-4 py-2"
     >
       <Icon name="play" size={30} color="onBrand" />
       <AppText variant="heading" color="onBrand" className="shrink">

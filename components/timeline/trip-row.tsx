@@ -43,8 +43,15 @@ export function TripRow({ row }: { row: TripItem & RowLayout }): ReactElement {
   );
   return (
     <RowFrame layout={row} spokenLabel={spokenLabel} onPress={openTrip}>
-      <View className="flex-row items-center gap-2">
-        <ModeBadge mode={trip.mode} />
+      <View className="flex-row items-center gap-2.5">
+        <View>
+          <ModeBadge mode={trip.mode} />
+          {isBusinessDrive && (
+            <View className="absolute -bottom-1.5 -end-1.5 rounded-full border-2 border-cardBackground bg-textPrimary p-0.5">
+              <Icon name="briefcase" size={11} color="cardBackground" />
+            </View>
+          )}
+        </View>
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <AppText variant="label" weight="bold" color={trip.mode} className="max-w-full">
@@ -53,9 +60,6 @@ export function TripRow({ row }: { row: TripItem & RowLayout }): ReactElement {
             <AppText variant="label" className="grow">
               {distance}
             </AppText>
-            {isBusinessDrive && (
-              <Icon name="briefcase-check-outline" size={18} color="textSecondary" />
-            )}
             {suggestedMode && (
               <Chip icon={MODE_ICONS[suggestedMode]} label={t("common.questionMark")} />
             )}

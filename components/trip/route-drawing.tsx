@@ -28,7 +28,7 @@ function ScaleBar({ metersPerPixel }: { metersPerPixel: number }): ReactElement 
   const { value, unit, lengthM } = chooseScaleLength(MAX_SCALE_BAR_WIDTH * metersPerPixel, units);
   return (
     <View className="absolute inset-x-4 bottom-1.5 flex-row items-center justify-end gap-1.5">
-      <AppText variant="caption" weight="regular" color="textSecondary">
+      <AppText variant="caption" weight="regular" color="textSecondary" maxFontSizeMultiplier={1.2}>
         {formatQuantity({ value: formatDecimal(value), unit: t(`units.${unit}`) })}
       </AppText>
       <View

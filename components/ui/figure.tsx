@@ -8,7 +8,7 @@ import { joinSpokenDetails } from "@/lib/i18n/text";
 /** Figures are large already; the platforms' own large styles scale less than body text, too. */
 const MAX_FIGURE_FONT_SCALE = 1.5;
 
-interface FigureProps {
+export interface FigureProps {
   /** Digits only. */
   value: string;
   unit?: string;

@@ -32,10 +32,10 @@ export function ListRow({
   accessory,
 }: ListRowProps): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 px-4 py-1">
+    <View className="min-h-14 flex-row items-center gap-3 px-4 py-1.5">
       {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : "brand"} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="max-w-full py-1.5">
+        <View className="max-w-full py-0.5">
           <AppText variant="label" color={isDestructive ? "dangerText" : "textPrimary"}>
             {title}
           </AppText>
@@ -70,7 +70,7 @@ export function LinkRow({ value, onPress, ...rowText }: LinkRowProps): ReactElem
     >
       <ListRow {...rowText} accessory={chevron}>
         {value && (
-          <AppText color="textSecondary" className="max-w-full py-1.5">
+          <AppText color="textSecondary" className="max-w-full">
             {value}
           </AppText>
         )}

@@ -64,8 +64,12 @@ export function createLineWriter(startedAt: number): LineWriter {
     listSpans: () => spans,
 
     addFixes(fixes, nowMs) {
-      for (const { startMs, endMs, writer } of spans) {
-        const spanFixes = fixes.filter(({ t }) => t >= startMs && (endMs === null || t <= endMs));
+      for (const [index, { startMs, endMs, writer }] of spans.entries()) {
+        // After a pause of zero length, the shared timestamp belongs to the later span.
+        const nextStartMs = spans.at(index + 1)?.startMs ?? Infinity;
+        const spanFixes = fixes.filter(
+          ({ t }) => t >= startMs && t <= (endMs ?? Infinity) && t < nextStartMs,
+        );
         if (endMs !== null && spanFixes.length === 0) continue;
         writer.addFixes(spanFixes, { timeMs: endMs ?? nowMs, isClosed: endMs !== null });
       }

@@ -16,10 +16,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-interface Typeface {
+export interface Typeface {
   /** Keys of `FONT_ASSETS`, or null for the system font. */
   families: Record<FontWeight, string> | null;
   lineHeightRatio: number;
+  /** How far, in em, the tallest and deepest glyphs extend beyond the line. */
+  overhangRatio?: number;
 }
 
 function listFontFamilies(prefix: string): Record<FontWeight, string> {
@@ -32,8 +34,16 @@ function listFontFamilies(prefix: string): Record<FontWeight, string> {
 
 export const TYPEFACES: Record<Script, Typeface> = {
   latinCyrillic: { families: listFontFamilies("Inter"), lineHeightRatio: 1.3 },
-  arabic: { families: listFontFamilies("NotoSansArabic"), lineHeightRatio: 1.65 },
-  nastaliq: { families: listFontFamilies("NotoNastaliqUrdu"), lineHeightRatio: 2.2 },
+  arabic: {
+    families: listFontFamilies("NotoSansArabic"),
+    lineHeightRatio: 1.65,
+    overhangRatio: 0.2,
+  },
+  nastaliq: {
+    families: listFontFamilies("NotoNastaliqUrdu"),
+    lineHeightRatio: 2.2,
+    overhangRatio: 0.7,
+  },
   bengali: { families: listFontFamilies("NotoSansBengali"), lineHeightRatio: 1.5 },
   devanagari: { families: listFontFamilies("NotoSansDevanagari"), lineHeightRatio: 1.5 },
   // Noto Sans SC is 10 MB per weight, and both platforms ship a Chinese font.

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { PixelRatio, Text, type TextProps, type TextStyle } from "react-native";
 
 import type { ColorToken } from "@/constants/palettes";
 import {
@@ -22,13 +22,35 @@ interface TextAppearance {
   isCentered?: boolean;
 }
 
-/** The font follows the script of `text`, or of the app language when `text` is null. */
+/** The typeface follows the script of `text`, or of the app language when `text` is null. */
+function useTypeface(text: string | null): Typeface {
+  const { script } = useAppearance();
+  return TYPEFACES[text === null ? script : detectScript(text, script)];
+}
+
+/** A phone clips text to its view. This enlarges the view by the glyphs' overhang without moving anything. */
+function getOverhangStyle(
+  { overhangRatio }: Typeface,
+  variant: TextVariant = "body",
+): TextStyle | null {
+  if (!overhangRatio) return null;
+  const overhang = Math.ceil(
+    TEXT_VARIANTS[variant].fontSize * overhangRatio * PixelRatio.getFontScale(),
+  );
+  return {
+    borderTopWidth: overhang,
+    borderBottomWidth: overhang,
+    borderColor: "transparent",
+    marginVertical: -overhang,
+  };
+}
+
 export function useTextStyle(
   text: string | null,
   { variant = "body", color = "textPrimary", weight, isNumeric, isCentered }: TextAppearance,
 ): TextStyle {
-  const { palette, direction, script } = useAppearance();
-  const typeface = TYPEFACES[text === null ? script : detectScript(text, script)];
+  const { palette, direction } = useAppearance();
+  const typeface = useTypeface(text);
   const fontWeight = weight ?? TEXT_VARIANTS[variant].weight;
   const { fontSize } = TEXT_VARIANTS[variant];
   return {
@@ -56,5 +78,6 @@ export function AppText({
 }: TextAppearance & TextProps): ReactElement {
   const text = typeof textProps.children === "string" ? textProps.children : null;
   const textStyle = useTextStyle(text, { variant, color, weight, isNumeric, isCentered });
-  return <Text {...textProps} style={[textStyle, style]} />;
+  const overhangStyle = getOverhangStyle(useTypeface(text), variant);
+  return <Text {...textProps} style={[textStyle, overhangStyle, style]} />;
 }

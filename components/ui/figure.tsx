@@ -32,7 +32,7 @@ export function Figure({
     <View
       accessible
       aria-label={joinSpokenDetails(label, unit ? `${value} ${unit}` : value)}
-      className={mergeClassNames("max-w-full", className)}
+      className={mergeClassNames("max-w-full justify-between", className)}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <AppText
@@ -49,11 +49,7 @@ export function Figure({
           </AppText>
         )}
       </View>
-      <AppText
-        variant="secondary"
-        color={isOnEmphasis ? "onEmphasisSecondary" : "textSecondary"}
-        className="mt-auto"
-      >
+      <AppText variant="secondary" color={isOnEmphasis ? "onEmphasisSecondary" : "textSecondary"}>
         {label}
       </AppText>
     </View>

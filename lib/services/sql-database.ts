@@ -5,6 +5,6 @@ export interface SqlDatabase {
   /** Runs one or more statements that take no parameters. */
   executeScript(sql: string): Promise<void>;
   /** Runs one statement and returns the number of changed rows. */
-  runStatement(sql: string, parameters?: SqlValue[]): Promise<number>;
+  runStatement(sql: string, parameters?: (SqlValue | Uint8Array)[]): Promise<number>;
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }

@@ -8,9 +8,7 @@ import type { SqlDatabase } from "@/lib/services/sql-database";
 
 const PAGE_ROW_COUNT = 200;
 
-const ATTACH_STAGING_SQL = `
-  ATTACH '' AS staging;
-
+const CREATE_TABLES_SQL = `
   CREATE TABLE staging.trackPoints (
     trackId, t, ordinal, segmentId, lat, lon, accuracyM, speedMps, altitudeM,
     PRIMARY KEY (trackId, t, ordinal)
@@ -61,8 +59,9 @@ export async function runWithStaging<Result>(
   database: SqlDatabase,
   work: () => Promise<Result>,
 ): Promise<Result> {
+  await database.executeScript("ATTACH '' AS staging");
   try {
-    await database.executeScript(ATTACH_STAGING_SQL);
+    await database.executeScript(CREATE_TABLES_SQL);
     return await work();
   } finally {
     await database.executeScript("DETACH staging");

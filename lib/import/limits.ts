@@ -3,7 +3,7 @@ import { ImportError } from "@/lib/import/import-error";
 export const MAX_FILE_SIZE_GB = 1;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_GB * 1024 ** 3;
 /** In UTF-16 code units. It bounds the text that a scanner holds in memory. */
-export const MAX_RECORD_LENGTH = 4_000_000;
+export const MAX_RECORD_LENGTH = 2_000_000;
 export const MAX_NESTING_DEPTH = 32;
 
 export function assertRecordLength(length: number): void {

@@ -67,8 +67,9 @@ export function createJsonScanner({ onElements, onRoot }: JsonHandlers): Scanner
     depth += 1;
     assertNestingDepth(depth);
     if (openArray !== null || bracket !== "[" || depth > 2) return;
-    rootText += takeText(scanIndex);
-    openArray = { key: depth === 1 ? null : findLastKey(rootText), depth, hasElements: false };
+    const precedingText = takeText(scanIndex);
+    rootText += precedingText;
+    openArray = { key: depth === 1 ? null : findLastKey(precedingText), depth, hasElements: false };
   }
 
   function closeContainer(): void {

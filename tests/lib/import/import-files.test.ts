@@ -1,9 +1,17 @@
 import { gzipSync } from "node:zlib";
 
 import { formatGpxDocument, generateAndroidDays } from "@/dev/simulation/import-samples";
+import { restoreBackup } from "@/lib/backup/restore-backup";
+import { deleteHistoryRange } from "@/lib/deletion/delete-history";
 import { importFiles } from "@/lib/import/import-files";
 import { MAX_FILE_SIZE_BYTES } from "@/lib/import/limits";
-import { createErrandFixture, dumpHistory } from "@/tests/support/data-fixture";
+import { getDayRange } from "@/lib/time/days";
+import {
+  createErrandFixture,
+  dumpHistory,
+  pickFile,
+  writeBackupText,
+} from "@/tests/support/data-fixture";
 import {
   COMMUTE_SEGMENTS,
   formatAndroidExport,
@@ -226,4 +234,24 @@ test("a line that appears in imported time during the import makes it fail", asy
   await expect(importContents(fixture, [COMMUTE_JSON])).rejects.toThrow("overlaps");
 
   expect(await fixture.countRows("lines")).toBe(1);
+});
+
+test("an imported history survives a backup and a restore", async () => {
+  const source = await importIntoEmptyApp(COMMUTE_JSON, WALK_GPX);
+  const target = await createRuntimeFixture();
+
+  await target.runtime.store.dispatch(
+    restoreBackup(await pickFile(target, await writeBackupText(source))),
+  );
+
+  expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
+});
+
+test("importing a file again brings back the trips of a deleted day", async () => {
+  const fixture = await importIntoEmptyApp(MONTH_JSON);
+  await fixture.runtime.store.dispatch(deleteHistoryRange(getDayRange("2025-01-15")));
+
+  const summary = await importContents(fixture, [MONTH_JSON]);
+
+  expect(summary).toMatchObject({ lineCount: 1, tripCount: 8 });
 });

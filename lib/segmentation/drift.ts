@@ -1,7 +1,8 @@
 import type { Coordinate, RawFix } from "@/lib/domain/types";
 import { computeDistanceM } from "@/lib/geo/distance";
-import { getLastFix, measureStep, reportsMovement, type Step } from "@/lib/segmentation/steps";
+import { getLastFix, measureStep, reportsMovement } from "@/lib/segmentation/steps";
 import { MAX_ACCURACY_M, MIN_SIGNAL_GAP_S, STAY_RADIUS_M } from "@/lib/segmentation/thresholds";
+import { SECOND_MS } from "@/lib/time/durations";
 
 /** Reflections and Wi-Fi positioning displace an indoor fix by up to a few buildings. */
 const MAX_DRIFT_DISTANCE_M = 300;
@@ -25,26 +26,23 @@ export function createDisplacement(origin: Coordinate): Displacement {
   return { origin, farthestM: 0, traveledM: 0 };
 }
 
-/** Drift reports no speed, and moves the position abruptly. */
-function showsMovement(step: Step, fix: RawFix): boolean {
-  if (fix.speedMps !== null) return reportsMovement(fix);
-  return step.distanceM < MAX_ACCURACY_M && step.speedMps <= MAX_GRADUAL_SPEED_MPS;
+/** Drift reports no speed. Where none is known, it shows as a leap or as a single step after a wait. */
+function showsMovement(from: RawFix, to: RawFix): boolean {
+  if (to.speedMps !== null) return reportsMovement(to);
+  const { distanceM, speedMps } = measureStep(from, to);
+  return from.speedMps !== 0 && distanceM < MAX_ACCURACY_M && speedMps <= MAX_GRADUAL_SPEED_MPS;
 }
 
-/** `step` is the step that ends at `fix`. */
 export function extendDisplacement(
   displacement: Displacement,
-  step: Step,
-  fix: RawFix,
+  from: RawFix,
+  to: RawFix,
 ): Displacement {
   const { origin, farthestM, traveledM } = displacement;
-  const gainM = computeDistanceM(origin, fix) - farthestM;
+  const gainM = computeDistanceM(origin, to) - farthestM;
   if (gainM <= 0) return displacement;
-  return {
-    origin,
-    farthestM: farthestM + gainM,
-    traveledM: traveledM + (showsMovement(step, fix) ? Math.min(gainM, MAX_TRAVELED_PER_FIX_M) : 0),
-  };
+  const traveledGainM = showsMovement(from, to) ? Math.min(gainM, MAX_TRAVELED_PER_FIX_M) : 0;
+  return { origin, farthestM: farthestM + gainM, traveledM: traveledM + traveledGainM };
 }
 
 export function exceedsPositionNoise({ farthestM, traveledM }: Displacement): boolean {
@@ -57,10 +55,10 @@ export function isPossibleDrift(center: Coordinate, fixes: readonly RawFix[]): b
   let displacement = createDisplacement(fixes[0]);
   let observedS = 0;
   for (let index = 1; index < fixes.length; index += 1) {
-    const step = measureStep(fixes[index - 1], fixes[index]);
-    displacement = extendDisplacement(displacement, step, fixes[index]);
+    const [from, to] = [fixes[index - 1], fixes[index]];
+    displacement = extendDisplacement(displacement, from, to);
     // Silence after a drifted fix does not confirm its position.
-    observedS += Math.min(step.durationS, MIN_SIGNAL_GAP_S);
+    observedS += Math.min((to.t - from.t) / SECOND_MS, MIN_SIGNAL_GAP_S);
   }
   return displacement.traveledM < MIN_TRAVELED_M && observedS <= MAX_DRIFT_DURATION_S;
 }

@@ -8,6 +8,8 @@ const P90 = 0.9;
 const GROUND_MODES = ["walk", "run", "bike", "vehicle"] as const;
 /** Tunnels and coated windows hide more of a rail journey than of any drive. */
 const MAX_ROAD_GAP_SHARE = 0.4;
+/** A car park or a street between towers can hide this much of a short drive. */
+const MAX_ROAD_GAP_M = 2000;
 
 export function guessMode(profile: SpeedProfile): Mode {
   const mode = GROUND_MODES.find((name) => isPercentileBelow(profile, MEDIAN, name)) ?? "plane";
@@ -24,7 +26,8 @@ export function guessModeFromAverageSpeed(speedMps: number): Mode {
 /** In a sparse imported track most samples are gaps, which says nothing about the signal. */
 function hasRailSignalLoss(profile: SpeedProfile): boolean {
   const isSparse = profile.gapCount > profile.sampleCount / 2;
-  return !isSparse && profile.gapDistanceM > MAX_ROAD_GAP_SHARE * profile.distanceM;
+  const maxRoadGapM = Math.max(MAX_ROAD_GAP_M, MAX_ROAD_GAP_SHARE * profile.distanceM);
+  return !isSparse && profile.gapDistanceM > maxRoadGapM;
 }
 
 /** Returns the mode that other evidence than the median speed indicates, if it differs from `modeGuess`. */

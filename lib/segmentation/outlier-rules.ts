@@ -9,7 +9,7 @@ const MIN_FLIGHT_SPEED_MPS = SPEED_LIMITS_MPS.vehicle;
 const MAX_FLIGHT_SPEED_MPS = 450;
 /** Allows for acceleration within one step. */
 const SPEED_TOLERANCE_RATIO = 1.5;
-/** Also the length of the longest run of outliers that is removed. */
+/** A run of up to this many outliers is removed. */
 const LOOKAHEAD_FIX_COUNT = 3;
 
 /** The end of the accepted fixes. */
@@ -54,7 +54,10 @@ function isPossibleNetworkFix(fix: RawFix): boolean {
   return fix.accuracyM !== null && !reportsMovement(fix);
 }
 
-/** Returns whether `laterFix` continues `track` and not `suspectFix`. */
+/**
+ * Returns whether `laterFix` is nearer to `track` than to `suspectFix`.
+ * If its own step from `track` is not plausible, it must be twice as near.
+ */
 function returnsToTrack(track: Track, suspectFix: RawFix, laterFix: RawFix): boolean {
   const isOnTrack = classifyStep(track.lastFix, laterFix, track.speedMps) === "plausible";
   const maxDistanceM = computeDistanceM(suspectFix, laterFix) / (isOnTrack ? 1 : 2);
@@ -73,32 +76,47 @@ export function judgeFirstFix(fix: RawFix, laterFixes: readonly RawFix[]): Verdi
   return isContradicted && !isSecondFixOutlier ? REJECTED : ACCEPTED;
 }
 
+/** A track can begin in flight. The next fix then continues away from it at a plane's speed. */
+function judgeFastFix({ lastFix }: Track, fix: RawFix, laterFixes: readonly RawFix[]): Verdict {
+  if (measureStep(lastFix, fix).speedMps > MAX_FLIGHT_SPEED_MPS) return REJECTED;
+  if (laterFixes.length === 0) return { isAccepted: false, isFinal: false };
+  const isFlying = [lastFix, fix].every((from) => {
+    const { speedMps } = measureStep(from, laterFixes[0]);
+    return speedMps > MAX_SPEED_MPS / SPEED_TOLERANCE_RATIO && speedMps <= MAX_FLIGHT_SPEED_MPS;
+  });
+  return isFlying ? ACCEPTED : REJECTED;
+}
+
+/** A later fix that jumps can be an outlier itself, so it extends the lookahead, up to twice its length. */
+function isLookaheadComplete(track: Track, fix: RawFix, laterFixes: readonly RawFix[]): boolean {
+  const consistentFixes = laterFixes.filter((laterFix, index) => {
+    const previousFix = index === 0 ? fix : laterFixes[index - 1];
+    return !isContradiction(classifyStep(previousFix, laterFix, track.speedMps));
+  });
+  return (
+    consistentFixes.length >= LOOKAHEAD_FIX_COUNT || laterFixes.length >= 2 * LOOKAHEAD_FIX_COUNT
+  );
+}
+
 /** Rejects an impossible jump, and a suspicious fix from which `laterFixes` return to `track`. */
 export function judgeFix(track: Track, fix: RawFix, laterFixes: readonly RawFix[]): Verdict {
   const entryKind = classifyStep(track.lastFix, fix, track.speedMps);
   if (entryKind === "plausible") return ACCEPTED;
   if (entryKind === "impossible") return judgeFastFix(track, fix, laterFixes);
 
-  for (const laterFix of laterFixes) {
-    const exitKind = classifyStep(fix, laterFix, track.speedMps);
-    const isSuspect =
-      entryKind === "jump" || isContradiction(exitKind) || isPossibleNetworkFix(fix);
-    if (isSuspect && returnsToTrack(track, fix, laterFix)) return REJECTED;
-    if (exitKind === "plausible" && reportsMovement(laterFix)) return ACCEPTED;
+  // On setting off, the speed that `fix` reports explains a step that the track's speed does not.
+  const ownSpeedMps = fix.speedMps ?? track.speedMps;
+  const matchesOwnSpeed = !isContradiction(classifyStep(track.lastFix, fix, ownSpeedMps));
+  for (const [index, laterFix] of laterFixes.entries()) {
+    const trackSpeedMps = track.speedMps ?? measureStep(track.lastFix, laterFix).speedMps;
+    const exitKind = classifyStep(fix, laterFix, trackSpeedMps);
+    const isAbrupt = entryKind === "jump" || isContradiction(exitKind);
+    const isLoneNetworkFix = index === 0 && isPossibleNetworkFix(fix);
+    if ((isAbrupt || isLoneNetworkFix) && returnsToTrack(track, fix, laterFix)) return REJECTED;
+    if (matchesOwnSpeed && exitKind === "plausible" && reportsMovement(laterFix)) return ACCEPTED;
   }
   return {
-    isAccepted: entryKind === "unverified" || reportsMovement(fix) || laterFixes.length > 0,
-    isFinal: laterFixes.length >= LOOKAHEAD_FIX_COUNT,
+    isAccepted: matchesOwnSpeed || laterFixes.length > 0,
+    isFinal: isLookaheadComplete(track, fix, laterFixes),
   };
-}
-
-/** A track can begin in flight. The next step then continues away from the track at a plane's speed. */
-function judgeFastFix({ lastFix }: Track, fix: RawFix, laterFixes: readonly RawFix[]): Verdict {
-  if (measureStep(lastFix, fix).speedMps > MAX_FLIGHT_SPEED_MPS) return REJECTED;
-  if (laterFixes.length === 0) return { isAccepted: false, isFinal: false };
-  const isFlying = [lastFix, fix].every((from) => {
-    const { speedMps } = measureStep(from, laterFixes[0]);
-    return speedMps >= MIN_FLIGHT_SPEED_MPS && speedMps <= MAX_FLIGHT_SPEED_MPS;
-  });
-  return isFlying ? ACCEPTED : REJECTED;
 }

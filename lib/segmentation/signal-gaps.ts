@@ -5,11 +5,12 @@ import { SECOND_MS } from "@/lib/time/durations";
 
 /** A minute of city driving: how far a phone gets before its first fix after a stay. */
 const MAX_REACQUISITION_DISTANCE_M = 1000;
+/** A brisk walk. */
 const WALKING_SPEED_MPS = 1.5;
 const ACCELERATION_MPS2 = 1;
 /** Less spare time than this is within the error of the travel time estimate. */
 const MIN_WAIT_S = 10;
-/** Braking from this speed takes the whole stay radius, so silence after it is a tunnel. */
+/** Normal braking from this speed takes the whole stay radius, so silence after it is a tunnel. */
 const MAX_SPEED_BEFORE_STOP_MPS = 20;
 
 function createWaitFix(position: RawFix, t: number): RawFix {
@@ -29,7 +30,9 @@ function estimateTravelS(distanceM: number, finalSpeedMps: number | null): numbe
 export function inferWaitInStep(from: RawFix, to: RawFix, isKnownStay: boolean): RawFix | null {
   if (to.t - from.t < MIN_WAIT_S * SECOND_MS) return null;
   const { distanceM, durationS, speedMps } = measureStep(from, to);
-  const isNear = distanceM <= MAX_REACQUISITION_DISTANCE_M || speedMps < MIN_MOVING_SPEED_MPS;
+  // A track without accuracies can be a slow walk that was logged at long intervals.
+  const isReacquisition = to.accuracyM !== null && distanceM <= MAX_REACQUISITION_DISTANCE_M;
+  const isNear = isReacquisition || speedMps < MIN_MOVING_SPEED_MPS;
   const waitS = Math.floor(durationS - estimateTravelS(distanceM, to.speedMps));
   return (isNear || isKnownStay) && waitS >= MIN_WAIT_S
     ? createWaitFix(from, from.t + waitS * SECOND_MS)

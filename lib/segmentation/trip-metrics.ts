@@ -1,4 +1,5 @@
 import type { RawFix, TripMetrics } from "@/lib/domain/types";
+import { computeDistanceM } from "@/lib/geo/distance";
 import {
   createDisplacement,
   type Displacement,
@@ -10,7 +11,6 @@ import {
   EMPTY_SPEED_PROFILE,
   type SpeedProfile,
 } from "@/lib/segmentation/speed-profile";
-import { measureStep } from "@/lib/segmentation/steps";
 import { SECOND_MS } from "@/lib/time/durations";
 
 /** Over a shorter time, position noise outweighs the distance walked. */
@@ -39,14 +39,13 @@ export function createTripTotals(firstFix: RawFix): TripTotals {
 }
 
 export function addTripFix(totals: TripTotals, fix: RawFix): TripTotals {
-  const { speedProfile, lastSampledFix } = totals;
-  const step = measureStep(totals.lastFix, fix);
+  const { lastFix, speedProfile, lastSampledFix } = totals;
   const isSampleDue = fix.t - lastSampledFix.t >= MIN_SPEED_SAMPLE_MS;
   return {
     firstFix: totals.firstFix,
     lastFix: fix,
-    distanceM: totals.distanceM + step.distanceM,
-    displacement: extendDisplacement(totals.displacement, step, fix),
+    distanceM: totals.distanceM + computeDistanceM(lastFix, fix),
+    displacement: extendDisplacement(totals.displacement, lastFix, fix),
     speedProfile: isSampleDue ? addSpeedSample(speedProfile, lastSampledFix, fix) : speedProfile,
     lastSampledFix: isSampleDue ? fix : lastSampledFix,
   };
@@ -57,7 +56,7 @@ export function summarizeTrip(totals: TripTotals): TripMetrics {
   const speedProfile = addSpeedSample(totals.speedProfile, totals.lastSampledFix, lastFix);
   const modeGuess = guessMode(speedProfile);
   const movingS = Math.round(speedProfile.movingS);
-  const averageSpeedMps = movingS > 0 ? distanceM / movingS : 0;
+  const averageSpeedMps = movingS > 0 ? speedProfile.distanceM / movingS : 0;
   return {
     startAt: firstFix.t,
     endAt: lastFix.t,
@@ -67,6 +66,7 @@ export function summarizeTrip(totals: TripTotals): TripMetrics {
     endLon: lastFix.lon,
     distanceM,
     movingS,
+    // A trip of one or two samples has no sustained speed.
     maxSpeedMps: Math.max(speedProfile.maxSustainedSpeedMps, averageSpeedMps),
     modeGuess,
     modeHint: findModeHint(speedProfile, modeGuess),

@@ -6,6 +6,7 @@ import {
   type FontWeight,
   TEXT_VARIANTS,
   type TextVariant,
+  type Typeface,
   TYPEFACES,
 } from "@/constants/typography";
 import { useAppearance } from "@/hooks/use-appearance";

@@ -19,7 +19,7 @@ export function Chip({ label, icon, tone = "brand" }: ChipProps): ReactElement {
   return (
     <View
       className={mergeClassNames(
-        "max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1",
+        "max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-1",
         className,
       )}
     >

@@ -8,6 +8,8 @@ import {
   deviceStateChanged,
   type LocationAccess,
 } from "@/lib/store/device-slice";
+import { invalidateHistory } from "@/lib/store/history-api";
+import { observeStore } from "@/lib/store/observe-store";
 import { getDayKey } from "@/lib/time/days";
 
 /** The quick settings panel switches location off without a lifecycle event, so access is also polled. */
@@ -56,6 +58,13 @@ export function watchDeviceState(services: DeviceServices, store: AppStore): voi
     if (tickCount % ACCESS_POLL_INTERVAL_TICKS === 0)
       refreshLocationAccess(services, store).catch(logError);
   });
+
+  // Day boundaries depend on the time zone.
+  observeStore(
+    store,
+    (state) => state.device.locale.timeZone,
+    () => store.dispatch(invalidateHistory()),
+  );
 
   appLifecycle.subscribeToState((state) => {
     if (state !== "active") return;

@@ -1,0 +1,98 @@
+import type { Point, Size } from "@/lib/geo/route-geometry";
+import { findNearestFreePoint, projectOverview } from "@/lib/network-graph/grid-projection";
+import {
+  areTooClose,
+  computePlacementCost,
+  type PlacementProblem,
+} from "@/lib/network-graph/placement-cost";
+import type { GraphEdge } from "@/lib/network-graph/types";
+
+const MAX_SMALL_NODE_COUNT = 16;
+/** One pass per radius, in cells. Moving a node costs time in proportion to its degree. */
+const SEARCH_LIMITS = {
+  small: { radii: [3, 3, 2, 2, 1], maxDegree: 12 },
+  large: { radii: [2, 1, 1], maxDegree: 6 },
+};
+/** In cells. A node with more edges needs more room for them to fan out. */
+const CLEARANCE = { base: 1.6, perEdge: 0.17, max: 2.9 };
+/** Only the most used edges shape the placement. */
+const MAX_RATED_EDGE_COUNT = 36;
+
+function computeBearing(from: Point, to: Point): Point {
+  const angle = Math.atan2(to.y - from.y, to.x - from.x);
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+}
+
+function isInsideGrid({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && y >= 0 && x <= width && y <= height;
+}
+
+export function listNeighborIndexes(nodeCount: number, edges: readonly GraphEdge[]): number[][] {
+  const neighborIndexes = Array.from({ length: nodeCount }, (): number[] => []);
+  for (const { hubIndex, spokeIndex } of edges) {
+    neighborIndexes[hubIndex].push(spokeIndex);
+    neighborIndexes[spokeIndex].push(hubIndex);
+  }
+  return neighborIndexes;
+}
+
+function createProblem(
+  offsets: readonly Point[],
+  edges: readonly GraphEdge[],
+  gridSize: Size,
+): PlacementProblem {
+  const targets = projectOverview(offsets, gridSize);
+  const positions: Point[] = [];
+  const isFree = (point: Point): boolean =>
+    isInsideGrid(point, gridSize) && !positions.some((other) => areTooClose(point, other));
+  for (const target of targets) positions.push(findNearestFreePoint(target, isFree));
+
+  const neighborIndexes = listNeighborIndexes(offsets.length, edges);
+  const bearings = offsets.map((from) => offsets.map((to) => computeBearing(from, to)));
+  const clearances = neighborIndexes.map(({ length }) =>
+    Math.min(CLEARANCE.max, CLEARANCE.base + CLEARANCE.perEdge * length),
+  );
+  return { positions, targets, bearings, clearances, edges, neighborIndexes };
+}
+
+function moveToCheapestPoint(
+  problem: PlacementProblem,
+  index: number,
+  radius: number,
+  gridSize: Size,
+): void {
+  const origin = problem.positions[index];
+  let cheapestPoint = origin;
+  let lowestCost = computePlacementCost(problem, index, Infinity);
+  for (let y = origin.y - radius; y <= origin.y + radius; y += 1) {
+    for (let x = origin.x - radius; x <= origin.x + radius; x += 1) {
+      const point = { x, y };
+      if (!isInsideGrid(point, gridSize) || (x === origin.x && y === origin.y)) continue;
+      problem.positions[index] = point;
+      const cost = computePlacementCost(problem, index, lowestCost);
+      if (cost < lowestCost) {
+        cheapestPoint = point;
+        lowestCost = cost;
+      }
+    }
+  }
+  problem.positions[index] = cheapestPoint;
+}
+
+/** Returns a grid point inside `gridSize` for each offset, improved by a bounded local search. */
+export function placeNodes(
+  offsets: readonly Point[],
+  edges: readonly GraphEdge[],
+  gridSize: Size,
+): Point[] {
+  const problem = createProblem(offsets, edges.slice(0, MAX_RATED_EDGE_COUNT), gridSize);
+  const { radii, maxDegree } =
+    SEARCH_LIMITS[offsets.length <= MAX_SMALL_NODE_COUNT ? "small" : "large"];
+  for (const radius of radii) {
+    for (let index = 0; index < offsets.length; index += 1) {
+      if (problem.neighborIndexes[index].length > maxDegree) continue;
+      moveToCheapestPoint(problem, index, radius, gridSize);
+    }
+  }
+  return problem.positions;
+}

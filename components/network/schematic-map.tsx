@@ -1,0 +1,75 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Svg from "react-native-svg";
+
+import { getMapArea, MapCanvas } from "@/components/map-view/map-canvas";
+import { NodeLayer } from "@/components/map-view/node-layer";
+import { StrokeLayer } from "@/components/map-view/stroke-layer";
+import { ModeLegend } from "@/components/network/mode-legend";
+import { DotGrid } from "@/components/transit/dot-grid";
+import { Chip } from "@/components/ui/chip";
+import { useLabelStyle } from "@/hooks/use-label-style";
+import { useLayoutLevel } from "@/hooks/use-layout-level";
+import { useMapCamera } from "@/hooks/use-map-camera";
+import type { Size } from "@/lib/geo/route-geometry";
+import { countLevels, layOutOverview } from "@/lib/network-graph/schematic-layout";
+import {
+  buildSchematicScene,
+  frameSchematic,
+  getLevelIndex,
+} from "@/lib/network-graph/schematic-scene";
+import type { NetworkGraph } from "@/lib/network-graph/types";
+
+export interface NetworkMapProps {
+  graph: NetworkGraph;
+  size: Size;
+  onSelectPlace: (placeId: string) => void;
+}
+
+export function SchematicMap({ graph, size, onSelectPlace }: NetworkMapProps): ReactElement {
+  const { t } = useTranslation();
+  const labelStyle = useLabelStyle();
+  const { topology } = graph;
+  const overview = useMemo(() => layOutOverview(topology), [topology]);
+  const levelCount = countLevels(topology);
+  const isOverviewPartial =
+    overview.positions.length < graph.nodes.length ||
+    overview.routes.length < topology.edges.length;
+  const frame = useMemo(
+    () => frameSchematic(overview, levelCount, getMapArea(size, isOverviewPartial)),
+    [overview, levelCount, size, isOverviewPartial],
+  );
+  const mapCamera = useMapCamera(frame);
+  const camera = mapCamera.renderedCamera;
+  const level = useLayoutLevel(topology, overview, Math.min(getLevelIndex(camera), levelCount - 1));
+  const scene = useMemo(
+    () => buildSchematicScene(graph, level, { camera, frame, viewportSize: size, labelStyle }),
+    [graph, level, camera, frame, size, labelStyle],
+  );
+
+  return (
+    <>
+      <View aria-hidden className="absolute inset-0">
+        <Svg {...size}>
+          <DotGrid />
+        </Svg>
+      </View>
+      <MapCanvas
+        label={t("network.schematicDescription")}
+        size={size}
+        mapCamera={mapCamera}
+        scene={scene}
+        onSelectPlace={onSelectPlace}
+        notice={
+          isOverviewPartial &&
+          level === overview && <Chip icon="magnify-plus-outline" label={t("network.zoomHint")} />
+        }
+        footer={<ModeLegend routes={level.routes} />}
+      >
+        <StrokeLayer strokes={scene.strokes} size={size} />
+        <NodeLayer scene={scene} size={size} />
+      </MapCanvas>
+    </>
+  );
+}

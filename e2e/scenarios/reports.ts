@@ -82,6 +82,20 @@ export const SCENARIOS = [
     },
   },
   { name: "work-hours-week", options: { path: "/work-hours" } },
+  {
+    name: "work-hours-several-years",
+    options: { path: "/work-hours" },
+    async prepare(preview) {
+      await selectUnit(preview, "year");
+      for (let step = 0; step < 4; step += 1) await preview.pressControl("calendar.previous.year");
+      await selectUnit(preview, "custom");
+      await preview.pressControl("calendar.range.lastDayKey");
+      await preview.findControl("December 2023").click();
+      for (let step = 0; step < 3; step += 1) await preview.pressControl("calendar.next.year");
+      await preview.app.getByRole("button", { name: /^Dec/ }).click();
+      await preview.app.getByRole("button", { name: /31 December/ }).click();
+    },
+  },
   { name: "work-hours-empty", options: { path: "/work-hours", history: "empty" } },
   {
     name: "work-hours-in-progress",

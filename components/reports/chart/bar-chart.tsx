@@ -50,6 +50,7 @@ export function BarChart({
   const todayKey = useAppSelector((state) => state.device.todayKey);
   const [size, handleLayout] = useMeasuredSize();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const selectedBar = selectedIndex === null ? null : bars[selectedIndex];
   const selectableCount = bars.filter(({ startMs }) => getDayKey(startMs) <= todayKey).length;
   const ticks = computeAxisTicks(Math.max(...bars.map(sumSegments)), minTickStep);
@@ -60,9 +61,16 @@ export function BarChart({
     setSelectedIndex(index);
   }
 
+  function toggleBar(index: number): void {
+    if (!isDragging) selectBar(index === selectedIndex ? null : index);
+  }
+
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onStart(() => setIsDragging(true))
+    // Deferred, because the release of a mouse button also presses the bar where the drag began.
+    .onEnd(() => setTimeout(() => setIsDragging(false)))
     .onUpdate(({ x }) => {
       if (size === null) return;
       const fraction = direction === "rtl" ? 1 - x / size.width : x / size.width;
@@ -84,7 +92,7 @@ export function BarChart({
                   aria-label={joinSpokenDetails(getBucketTitle(bar, barUnit), bar.valueLabel)}
                   aria-expanded={index === selectedIndex}
                   disabled={index >= selectableCount}
-                  onPress={() => selectBar(index === selectedIndex ? null : index)}
+                  onPress={() => toggleBar(index)}
                   className="flex-1 rounded-md bg-textSecondary opacity-0 active:opacity-10"
                 />
               ))}

@@ -55,8 +55,8 @@ export function ValueAxis({ ticks, formatTick }: ValueAxisProps): ReactElement {
 export function TimeAxis({ bars, barUnit }: TimeAxisProps): ReactElement {
   const { script } = useAppearance();
   const { formatDate, formatWeekdayInitial } = useFormatter();
-  // Intl's narrow month names are Latin letters in Urdu.
-  const hasMonthInitials = script !== "nastaliq";
+  // In the other scripts, Intl's narrow month names are too wide, unfamiliar or Latin letters.
+  const hasMonthInitials = script === "latinCyrillic" || script === "han";
 
   function getLabel(startMs: number, index: number): string | null {
     if (barUnit === "day" && bars.length <= DAYS_PER_WEEK) return formatWeekdayInitial(startMs);

@@ -47,7 +47,7 @@ export function WorkSummary({ workHours, onOpenBucket }: WorkSummaryProps): Reac
   return (
     <Card className="gap-1">
       <View accessible aria-label={joinSpokenDetails(label, duration)}>
-        <AppText variant="display" maxFontSizeMultiplier={1.5}>
+        <AppText variant="title" maxFontSizeMultiplier={1.5}>
           {duration}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

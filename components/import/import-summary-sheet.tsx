@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ImportCounts } from "@/components/import/import-counts";
+import { CountsCard } from "@/components/data/counts-card";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListCard } from "@/components/ui/list-card";
@@ -47,7 +47,7 @@ function SkippedRecords({ summary }: { summary: ImportSummary }): ReactElement {
         {count > 0 ? t("import.summary.skipped", { count }) : t("import.summary.nothingSkipped")}
       </AppText>
       {SKIP_REASONS.filter((reason) => skippedCounts[reason] > 0).map((reason) => (
-        <View key={reason} accessible className="flex-row gap-3">
+        <View key={reason} accessible className="flex-row items-center gap-3">
           <AppText variant="secondary" color="textSecondary" className="flex-1">
             {t(`import.skipReason.${reason}`)}
           </AppText>
@@ -69,7 +69,7 @@ export function ImportSummarySheet({ summary, onClose }: ImportSummarySheetProps
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { openDay } = useSelectedDay();
-  const { addedCount } = summary;
+  const { addedCount, lineCount, stayCount, tripCount } = summary;
   const title =
     addedCount > 0
       ? t("import.summary.added", { count: addedCount })
@@ -84,13 +84,7 @@ export function ImportSummarySheet({ summary, onClose }: ImportSummarySheetProps
     <Sheet title={title} onClose={onClose}>
       {addedCount > 0 && (
         <>
-          <ImportCounts
-            counts={[
-              { label: t("import.counts.lines"), count: summary.lineCount },
-              { label: t("import.counts.stays"), count: summary.stayCount },
-              { label: t("import.counts.trips"), count: summary.tripCount },
-            ]}
-          />
+          <CountsCard counts={{ lines: lineCount, stays: stayCount, trips: tripCount }} />
           <ListCard>
             {listDayLinks(summary).map(({ dayKey, titleKey }) => (
               <LinkRow

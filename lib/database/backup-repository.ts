@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/database";
-import type { FixTuple } from "@/lib/database/fix-pages";
+import { FIX_TUPLE_COLUMNS, type FixTuple } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES, type RecordTable } from "@/lib/database/history-tables";
 import { generateId } from "@/lib/domain/ids";
 import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
@@ -79,16 +79,19 @@ export async function insertTableRows(
   );
 }
 
-/** Unlike `insertFixes`, this keeps each fix's id. */
+/**
+ * Unlike `insertFixes`, this keeps each fix's id, and is tuned for millions of rows: the JSON is
+ * bound as bytes, which need no conversion, and each tuple is parsed once.
+ */
 export async function insertFixTuples(
   transaction: SqlDatabase,
   lineId: string,
   tuples: readonly FixTuple[],
 ): Promise<void> {
   await transaction.runStatement(
-    `INSERT INTO fixes (lineId, t, id, lat, lon, accuracyM, speedMps, altitudeM)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM json_each(?)`,
-    [lineId, JSON.stringify(tuples)],
+    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(?2 AS TEXT)))
+     INSERT INTO fixes (lineId, ${FIX_TUPLE_COLUMNS.join()})
+     SELECT ?1, ${FIX_TUPLE_COLUMNS.map((_, index) => `tuple ->> '$[${index}]'`).join()} FROM tuples`,
+    [lineId, new TextEncoder().encode(JSON.stringify(tuples))],
   );
 }

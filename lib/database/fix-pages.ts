@@ -1,6 +1,9 @@
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 const PAGE_ROW_COUNT = 2000;
+const REAL_COLUMNS = ["lat", "lon", "accuracyM", "speedMps", "altitudeM"];
+
+export const FIX_TUPLE_COLUMNS = ["t", "id", ...REAL_COLUMNS];
 
 export type FixTuple = [
   t: number,
@@ -22,8 +25,6 @@ interface FixPage {
 function buildExactNumber(column: string): string {
   return `iif(${column} IS NULL, 'null', format('%!.17g', ${column}))`;
 }
-
-const REAL_COLUMNS = ["lat", "lon", "accuracyM", "speedMps", "altitudeM"];
 
 const FIX_PAGE_SQL = `
   SELECT

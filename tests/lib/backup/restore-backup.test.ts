@@ -1,5 +1,6 @@
 import { ROW_SCHEMAS } from "@/lib/backup/backup-format";
 import { restoreBackup } from "@/lib/backup/restore-backup";
+import { FIX_TUPLE_COLUMNS } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES } from "@/lib/database/history-tables";
 import { findInterruptedLine } from "@/lib/recording/interrupted-line";
 import {
@@ -32,12 +33,15 @@ describe("the format", () => {
     expect(new Set(HISTORY_TABLES)).toEqual(new Set(tables.map(({ name }) => name)));
   });
 
-  test.each(RECORD_TABLES)("covers every column of %s", async (table) => {
+  test.each([
+    ...RECORD_TABLES.map((table) => [table, Object.keys(ROW_SCHEMAS[table].shape)]),
+    ["fixes", ["lineId", ...FIX_TUPLE_COLUMNS]],
+  ])("covers every column of %s", async (table, backupColumns) => {
     const { queryRows } = await createRuntimeFixture();
 
     const columns = await queryRows("SELECT name FROM pragma_table_info(?)", [table]);
 
-    expect(Object.keys(ROW_SCHEMAS[table].shape)).toEqual(columns.map(({ name }) => name));
+    expect(backupColumns).toEqual(columns.map(({ name }) => name));
   });
 });
 

@@ -23,6 +23,7 @@ function TypedConfirmation(actions: TypedConfirmationProps): ReactElement {
   return (
     <>
       <TextField
+        isDestructive
         label={t("data.delete.prompt", { word })}
         value={typedText}
         onChangeText={setTypedText}

@@ -29,7 +29,7 @@ export function RestoreRow(): ReactElement {
       inspection.startTask((monitor) => dispatch(inspectBackup(pickedFile, monitor)));
     } catch (error) {
       logError(error);
-      showToast({ text: t("data.restore.readError") });
+      showToast({ text: t("import.refusal.title") });
     }
   }
 

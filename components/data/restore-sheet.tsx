@@ -83,9 +83,9 @@ export function RestoreSheet({
     task: { ...inspection, cancelTask: cancelInspection },
     runningTitle: t("data.restore.checking"),
     isCancellable: true,
-    failureTitle: t("data.restore.readError"),
+    failureTitle: t("import.refusal.title"),
     failureMessage: t(`data.restore.fault.${fault}`),
-    failureAction: { label: t("data.restore.chooseAnother"), onPress: onChooseFile },
+    failureAction: { label: t("import.chooseAgain"), onPress: onChooseFile },
   };
   const restorationPresentation: TaskPresentation = {
     task: restoration,

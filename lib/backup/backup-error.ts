@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-export type BackupFault =
-  "notBackup" | "unknownVersion" | "newerVersion" | "incomplete" | "damaged";
+type BackupFault = "notBackup" | "unknownVersion" | "newerVersion" | "incomplete" | "damaged";
 
 /** A file that cannot be restored. `fault` selects the explanation that the user sees. */
 export class BackupError extends Error {

@@ -152,7 +152,7 @@ describe("Restore", () => {
   test("refuses a newer backup and names the cause", async () => {
     await chooseBackup(errandBackupText.replace('"version":1', '"version":2'));
 
-    expect(screen.getByText("Couldn’t read this file")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't read this file")).toBeOnTheScreen();
     expect(screen.getByText(/^A newer version of Metromio/)).toBeOnTheScreen();
   });
 });

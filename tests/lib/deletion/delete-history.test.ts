@@ -205,6 +205,14 @@ describe.each([
     expect(new Set(foundCoordinates)).toEqual(remainingCoordinates);
   });
 
+  test("the write-ahead log is empty", async () => {
+    const fixture = await createErrandFixture();
+
+    await deleteHistory(fixture);
+
+    expect(await fixture.queryRows("PRAGMA wal_checkpoint(PASSIVE)")).toMatchObject([{ log: 0 }]);
+  });
+
   test("no export remains in the cache", async () => {
     const fixture = await createErrandFixture();
     await exportDays(fixture, "gpx");

@@ -154,6 +154,17 @@ describe("GeoJSON", () => {
 
     expect((await exportFeatures(fixture))[0].geometry.coordinates).toHaveLength(2);
   });
+
+  test("gives a trip without fixes only its endpoints that are not at a hidden stay", async () => {
+    const fixture = await createErrandFixture();
+    await fixture.runtime.database.executeScript("DELETE FROM fixes; UPDATE stays SET hidden = 1");
+
+    expect(await exportFeatures(fixture)).toMatchObject([
+      { geometry: { type: "Point" } },
+      { geometry: null },
+      { geometry: { type: "Point" } },
+    ]);
+  });
 });
 
 describe("CSV", () => {

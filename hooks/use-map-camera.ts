@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useCallback, useLayoutEffect, useState } from "react";
 import { type SharedValue, useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -21,16 +22,17 @@ const RENDER_DRIFT: DriftLimit = { distance: 0.6 * CANVAS_OVERSCAN, zoomLevels: 
 /** Native transforms have single precision, which is exact to a pixel only within this range. */
 const ANCHOR_DRIFT: DriftLimit = { distance: 500_000, zoomLevels: 9 };
 
-export interface MapCamera {
-  frame: MapFrame;
-  /** Follows the fingers on the UI thread. */
-  liveCamera: SharedValue<Camera>;
-  /** False once the user has moved the map, after which a new frame no longer moves it. */
-  isFitted: SharedValue<boolean>;
+interface RenderState {
   /** The camera that the scene is built for. It equals `liveCamera` at rest. */
   renderedCamera: Camera;
   /** The camera that the transforms of `MapCanvas` are relative to. */
   anchorCamera: Camera;
+}
+
+export interface MapCamera extends RenderState {
+  frame: MapFrame;
+  /** Follows the fingers on the UI thread. */
+  liveCamera: SharedValue<Camera>;
   renderCamera(camera: Camera): void;
 }
 
@@ -45,33 +47,31 @@ function exceedsDrift(from: Camera, to: Camera, frame: MapFrame, limit: DriftLim
   );
 }
 
-/** `frame` must be memoized. */
+/** Follows the fitted camera of `frame`, which must be memoized, until the user moves the map. */
 export function useMapCamera(frame: MapFrame): MapCamera {
   const { fittedCamera } = frame;
-  const liveCamera = useSharedValue(fittedCamera);
-  const requestedCamera = useSharedValue(fittedCamera);
-  const isFitted = useSharedValue(true);
-  const [cameras, setCameras] = useState({
-    renderedCamera: fittedCamera,
-    anchorCamera: fittedCamera,
-  });
+  const [movedState, setMovedState] = useState<RenderState | null>(null);
+  const isFitted = movedState === null;
+  const state = movedState ?? { renderedCamera: fittedCamera, anchorCamera: fittedCamera };
+  const liveCamera = useSharedValue(state.renderedCamera);
+  const requestedCamera = useSharedValue(state.renderedCamera);
 
   const renderCamera = useCallback(
     (camera: Camera) =>
-      setCameras(({ anchorCamera }) => ({
-        renderedCamera: camera,
-        anchorCamera: exceedsDrift(anchorCamera, camera, frame, ANCHOR_DRIFT)
-          ? camera
-          : anchorCamera,
-      })),
+      setMovedState((currentState) => {
+        if (dequal(camera, frame.fittedCamera)) return null;
+        const anchorCamera = currentState?.anchorCamera ?? frame.fittedCamera;
+        const needsNewAnchor = exceedsDrift(anchorCamera, camera, frame, ANCHOR_DRIFT);
+        return { renderedCamera: camera, anchorCamera: needsNewAnchor ? camera : anchorCamera };
+      }),
     [frame],
   );
 
   useLayoutEffect(() => {
-    if (!isFitted.get()) return;
+    if (!isFitted) return;
+    requestedCamera.set(fittedCamera);
     liveCamera.set(fittedCamera);
-    scheduleOnRN(renderCamera, fittedCamera);
-  }, [fittedCamera, isFitted, liveCamera, renderCamera]);
+  }, [isFitted, fittedCamera, liveCamera, requestedCamera]);
 
   useAnimatedReaction(
     () => liveCamera.get(),
@@ -82,5 +82,5 @@ export function useMapCamera(frame: MapFrame): MapCamera {
     },
   );
 
-  return { ...cameras, frame, liveCamera, isFitted, renderCamera };
+  return { ...state, frame, liveCamera, renderCamera };
 }

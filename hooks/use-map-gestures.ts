@@ -22,22 +22,16 @@ interface MapGestures {
 }
 
 export function useMapGestures(mapCamera: MapCamera, onTap: (point: Point) => void): MapGestures {
-  const { frame, liveCamera, isFitted, renderCamera } = mapCamera;
+  const { frame, liveCamera, renderCamera } = mapCamera;
 
   const settleCamera = (): void => {
     "worklet";
     scheduleOnRN(renderCamera, liveCamera.get());
   };
 
-  const moveCamera = (camera: Camera): void => {
-    "worklet";
-    isFitted.set(false);
-    liveCamera.set(camera);
-  };
-
   const animateCamera = (camera: Camera, duration: number): void => {
     "worklet";
-    moveCamera(
+    liveCamera.set(
       withTiming(camera, { duration, easing: Easing.out(Easing.cubic) }, (isFinished) => {
         if (isFinished) scheduleOnRN(renderCamera, camera);
       }),
@@ -49,7 +43,7 @@ export function useMapGestures(mapCamera: MapCamera, onTap: (point: Point) => vo
     .minDistance(PAN_ACTIVATION_DISTANCE)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      moveCamera(panCamera(liveCamera.get(), { x: changeX, y: changeY }, frame));
+      liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY }, frame));
     })
     .onEnd(({ velocityX, velocityY }) => {
       const travel = { x: velocityX * FLING_TRAVEL_S, y: velocityY * FLING_TRAVEL_S };
@@ -59,7 +53,7 @@ export function useMapGestures(mapCamera: MapCamera, onTap: (point: Point) => vo
   const pinch = Gesture.Pinch()
     .withTestId("map-pinch")
     .onChange(({ scaleChange, focalX, focalY }) => {
-      moveCamera(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, frame));
+      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, frame));
     })
     .onEnd(settleCamera);
 
@@ -79,9 +73,6 @@ export function useMapGestures(mapCamera: MapCamera, onTap: (point: Point) => vo
 
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap)),
-    fitMap() {
-      animateCamera(frame.fittedCamera, TRANSITION_MS);
-      isFitted.set(true);
-    },
+    fitMap: () => animateCamera(frame.fittedCamera, TRANSITION_MS),
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 
 import { useRuntime } from "@/hooks/use-runtime";
@@ -38,6 +39,7 @@ function appendResult(results: readonly TileResult[], result: TileResult): TileR
 /** Loads the tiles under the viewport and no others. Every camera change retries those that failed. */
 export function useMapTiles(camera: Camera, viewportSize: Size): MapTiles {
   const { tileSource } = useRuntime().services;
+  const isFocused = useIsFocused();
   const [results, setResults] = useState<TileResult[]>([]);
   const visibleTiles = useMemo(
     () => listVisibleTiles(camera, viewportSize),
@@ -45,13 +47,15 @@ export function useMapTiles(camera: Camera, viewportSize: Size): MapTiles {
   );
 
   useEffect(() => {
+    // A covered screen stays mounted, and its map follows changes to the history.
+    if (!isFocused) return;
     for (const tile of visibleTiles) {
       void tileSource
         .loadTile(wrapTileAddress(tile))
         .catch(() => null)
         .then((uri) => setResults((current) => appendResult(current, { ...tile, uri })));
     }
-  }, [tileSource, visibleTiles]);
+  }, [tileSource, visibleTiles, isFocused]);
 
   const visibleKeys = visibleTiles.map(getTileKey);
   const getZoomDifference = ({ zoom }: TileAddress): number => Math.abs(zoom - getTileZoom(camera));

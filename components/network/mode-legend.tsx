@@ -13,12 +13,13 @@ const SAMPLE_PATH = `M0 ${SAMPLE_SIZE.height / 2}H${SAMPLE_SIZE.width}`;
 const SAMPLE_WIDTH_SCALE = 0.55;
 
 /** The key to the strokes of `routes`. */
-export function ModeLegend({ routes }: { routes: readonly EdgeRoute[] }): ReactElement {
+export function ModeLegend({ routes }: { routes: readonly EdgeRoute[] }): ReactElement | null {
   const modes = MODES.filter((mode) => routes.some(({ edge }) => edge.mode === mode));
+  if (modes.length === 0) return null;
   return (
     <View
       aria-hidden
-      className="pointer-events-none flex-row gap-2 rounded-xl bg-cardBackground px-2"
+      className="pointer-events-none flex-row gap-2 rounded-xl border border-outline bg-cardBackground px-2.5"
     >
       {modes.map((mode) => (
         <View key={mode} className="items-center gap-0.5 py-1.5">

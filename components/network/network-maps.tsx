@@ -20,8 +20,6 @@ export function NetworkMaps({ graph }: { graph: NetworkGraph }): ReactElement {
   const { isOn, setIsOn, consentRequest } = useStreetMapSwitch();
   const [mapKind, setMapKind] = useState<MapKind>("schematic");
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
-  // Otherwise a later switch-on in Settings would load tiles for this tab while it is out of sight.
-  if (mapKind === "street" && !isOn && !consentRequest) setMapKind("schematic");
   const visibleKind = isOn ? mapKind : "schematic";
   const VisibleMap = visibleKind === "street" ? NetworkStreetMap : SchematicMap;
   const options: { value: MapKind; label: string }[] = [

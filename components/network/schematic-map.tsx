@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo } from "react";
+import type { TFunction } from "i18next";
+import { type ComponentProps, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg from "react-native-svg";
@@ -19,12 +20,25 @@ import {
   frameSchematic,
   getLevelIndex,
 } from "@/lib/network-graph/schematic-scene";
-import type { NetworkGraph } from "@/lib/network-graph/types";
+import type { LayoutLevel, NetworkGraph } from "@/lib/network-graph/types";
 
 export interface NetworkMapProps {
   graph: NetworkGraph;
   size: Size;
   onSelectPlace: (placeId: string) => void;
+}
+
+function getOverviewHint(
+  { nodes, topology }: NetworkGraph,
+  { positions, routes }: LayoutLevel,
+  t: TFunction,
+): ComponentProps<typeof Chip> | null {
+  if (positions.length < nodes.length || routes.length < topology.edges.length) {
+    return { icon: "magnify-plus-outline", label: t("network.zoomHint") };
+  }
+  return routes.length === 0
+    ? { icon: "transit-connection-variant", label: t("network.connectionHint") }
+    : null;
 }
 
 export function SchematicMap({ graph, size, onSelectPlace }: NetworkMapProps): ReactElement {
@@ -33,12 +47,11 @@ export function SchematicMap({ graph, size, onSelectPlace }: NetworkMapProps): R
   const { topology } = graph;
   const overview = useMemo(() => layOutOverview(topology), [topology]);
   const levelCount = countLevels(topology);
-  const isOverviewPartial =
-    overview.positions.length < graph.nodes.length ||
-    overview.routes.length < topology.edges.length;
+  const hint = getOverviewHint(graph, overview, t);
+  const hasHint = hint !== null;
   const frame = useMemo(
-    () => frameSchematic(overview, levelCount, getMapArea(size, isOverviewPartial)),
-    [overview, levelCount, size, isOverviewPartial],
+    () => frameSchematic(overview, levelCount, getMapArea(size, hasHint)),
+    [overview, levelCount, size, hasHint],
   );
   const mapCamera = useMapCamera(frame);
   const camera = mapCamera.renderedCamera;
@@ -61,10 +74,7 @@ export function SchematicMap({ graph, size, onSelectPlace }: NetworkMapProps): R
         mapCamera={mapCamera}
         scene={scene}
         onSelectPlace={onSelectPlace}
-        notice={
-          isOverviewPartial &&
-          level === overview && <Chip icon="magnify-plus-outline" label={t("network.zoomHint")} />
-        }
+        notice={level === overview && hint && <Chip {...hint} />}
         footer={<ModeLegend routes={level.routes} />}
       >
         <StrokeLayer strokes={scene.strokes} size={size} />

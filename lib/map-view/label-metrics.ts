@@ -21,7 +21,7 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
 ];
 /** Emoji, and scripts that come from a system font. */
 const UNKNOWN_CHARACTER_WIDTH = 1.3;
-/** Each shape after the first wraps or truncates the text further. */
+/** A label uses a width after the first only to truncate its text further. */
 const MAX_LINE_WIDTHS = [9.5, 6.5, 4.5];
 /** In dp, on each side of the text. */
 export const LABEL_PADDING = 3;
@@ -96,9 +96,12 @@ export function listLabelShapes(
     };
   }
 
-  return (canWrap ? ([1, 2] as const) : ([1] as const)).flatMap((lineCount) =>
-    MAX_LINE_WIDTHS.map((maxWidth) => createShape(lineCount, maxWidth)).filter(
-      (shape, index) => index === 0 || shape.truncatedShare > 0,
-    ),
-  );
+  function listShapes(lineCount: 1 | 2, minWidth: number): LabelShape[] {
+    return MAX_LINE_WIDTHS.filter((maxWidth) => maxWidth >= minWidth)
+      .map((maxWidth) => createShape(lineCount, maxWidth))
+      .filter((shape, index) => index === 0 || shape.truncatedShare > 0);
+  }
+
+  // A first line narrower than the first word would break inside that word.
+  return [...listShapes(1, 0), ...(canWrap ? listShapes(2, wordWidths[0]) : [])];
 }

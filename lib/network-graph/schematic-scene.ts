@@ -20,9 +20,9 @@ import type { GraphEdge, LayoutLevel, NetworkGraph } from "@/lib/network-graph/t
 
 /** Sizes are in dp. Symbols have their full size from this cell size up. */
 const FULL_SYMBOL_CELL_SIZE = 28;
-const MAX_FITTED_CELL_SIZE = 40;
+const MAX_FITTED_CELL_SIZE = 38;
 /** A finer level appears once its cells are this large. */
-const MIN_DETAIL_CELL_SIZE = 25;
+const MIN_DETAIL_CELL_SIZE = 21;
 const MAX_DETAIL_CELL_SIZE = 80;
 const NODE_PADDING = 40;
 const ROUTE_PADDING = 14;
@@ -71,6 +71,12 @@ export function frameSchematic(overview: LayoutLevel, levelCount: number, area: 
   };
 }
 
+/** Symbols scale with the cells, which keeps their clearance, but zooming grows them only to their full size. */
+function computeSymbolScale(cellSize: number, { fittedCamera }: MapFrame): number {
+  const maxCellSize = Math.max(fittedCamera.scale, FULL_SYMBOL_CELL_SIZE);
+  return Math.min(cellSize, maxCellSize) / FULL_SYMBOL_CELL_SIZE;
+}
+
 export function buildSchematicScene(
   { nodes, topology }: NetworkGraph,
   { resolution, positions, routes }: LayoutLevel,
@@ -78,7 +84,7 @@ export function buildSchematicScene(
 ): MapScene {
   const { camera, viewportSize } = context;
   const gridCamera = { ...camera, scale: camera.scale / resolution };
-  const symbolScale = Math.min(1, camera.scale / FULL_SYMBOL_CELL_SIZE);
+  const symbolScale = computeSymbolScale(gridCamera.scale, context.frame);
   const canvasBounds = getCanvasBounds(viewportSize);
 
   // Reversed, so that a trunk is drawn over its branches.

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { ProgressTrack } from "@/components/ui/progress-track";
 import { Figure } from "@/components/ui/figure";
+import { ProgressTrack } from "@/components/ui/progress-track";
 import { Sheet } from "@/components/ui/sheet";
 import { useFormatter } from "@/hooks/use-formatter";
 import { isolateText, joinDetails } from "@/lib/i18n/text";

@@ -4,15 +4,12 @@ const TIME_SLICE_MS = 20;
 let sliceStartMs = 0;
 
 /**
- * Lets touches, rendering and location updates run. Do not call it while holding the database
- * queue: Android suspends timers in the background, which would stall a recording's writes.
+ * Lets touches, rendering and location updates run, once `TIME_SLICE_MS` has passed since the last
+ * yield. Do not call it while holding the database queue during a recording: Android suspends timers
+ * in the background, which would stall the recording's writes.
  */
-export async function yieldToEventLoop(): Promise<void> {
+export async function yieldAfterTimeSlice(): Promise<void> {
+  if (performance.now() - sliceStartMs < TIME_SLICE_MS) return;
   await new Promise((resolve) => setTimeout(resolve, 0));
   sliceStartMs = performance.now();
-}
-
-/** As `yieldToEventLoop`, but only when `TIME_SLICE_MS` has passed since the last yield. */
-export async function yieldAfterTimeSlice(): Promise<void> {
-  if (performance.now() - sliceStartMs >= TIME_SLICE_MS) await yieldToEventLoop();
 }

@@ -6,7 +6,7 @@ import type { PickedFile } from "@/lib/services/file-service";
 /** Small enough for the XML parser, the slowest consumer, to take a chunk in about one time slice. */
 const CHUNK_SIZE_BYTES = 32 * 1024;
 
-export interface TextChunk {
+interface TextChunk {
   text: string;
   /** Total since the start of the file. */
   bytesRead: number;

@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from "@/lib/time/durations";
 /** Path times are rounded to the minute, which would double a speed measured over one minute. */
 const MIN_SPEED_INTERVAL_MS = 4 * MINUTE_MS;
 
-export type LocatedActivity = ActivityRecord & { start: Coordinate; end: Coordinate };
+type LocatedActivity = ActivityRecord & { start: Coordinate; end: Coordinate };
 
 interface ActivityTrip {
   metrics: TripMetrics;

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { MINUTE_MS } from "@/lib/time/durations";
+import { writeBackupText } from "@/tests/support/data-fixture";
 import { createLockFixture, createUnlockedFixture } from "@/tests/support/lock-fixture";
 import { enterText, pressControl, renderApp, runDeviceEvent } from "@/tests/support/render-app";
 import { ORIGIN } from "@/tests/support/runtime-fixture";
@@ -69,6 +70,21 @@ test("typed text survives the lock", async () => {
   await lockAndUnlock(fixture);
 
   expect(screen.getByDisplayValue("Climbing gy")).toBeVisible();
+});
+
+test("a file chosen after a minute in the picker continues its flow once unlocked", async () => {
+  const fixture = await createUnlockedFixture();
+  const backup = { name: "backup", bytes: Buffer.from(await writeBackupText(fixture)) };
+  fixture.device.fileService.state.chooseFiles = async () => {
+    await fixture.leaveAndReturn(MINUTE_MS);
+    return [backup];
+  };
+  await renderApp(fixture, "/data");
+
+  await pressControl(/^Restore a backup,/);
+  await runDeviceEvent(() => fixture.answerPrompt(true));
+
+  expect(screen.getByText("Restore this backup?")).toBeOnTheScreen();
 });
 
 test("unlocking returns to a tab that has an open sheet", async () => {

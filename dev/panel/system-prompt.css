@@ -20,3 +20,11 @@
   border-radius: 8px;
   background: #4a514d;
 }
+
+/* Over the phone, which the control panel moves off center. */
+@media (min-width: 820px) {
+  .system-prompt {
+    top: max(64px, 50% - 360px);
+    left: calc(50% - 186px);
+  }
+}

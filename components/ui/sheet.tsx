@@ -52,7 +52,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
           <View collapsable={false} className="gap-3 px-4 pb-3 pt-2.5">
             <View className="h-1 w-10 self-center rounded-full bg-outline" />
             {title && (
-              <AppText role="heading" variant="heading">
+              <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </AppText>
             )}

@@ -30,7 +30,6 @@ interface RenderState {
 }
 
 export interface MapCamera extends RenderState {
-  frame: MapFrame;
   /** Follows the fingers on the UI thread. */
   liveCamera: SharedValue<Camera>;
   renderCamera(camera: Camera): void;
@@ -82,5 +81,5 @@ export function useMapCamera(frame: MapFrame): MapCamera {
     },
   );
 
-  return { ...state, frame, liveCamera, renderCamera };
+  return { ...state, liveCamera, renderCamera };
 }

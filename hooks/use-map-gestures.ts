@@ -5,7 +5,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { TRANSITION_MS } from "@/constants/motion";
 import type { MapCamera } from "@/hooks/use-map-camera";
 import type { Point } from "@/lib/geo/route-geometry";
-import { type Camera, panCamera, zoomCamera } from "@/lib/map-view/camera";
+import { type Camera, type MapFrame, panCamera, zoomCamera } from "@/lib/map-view/camera";
 
 /** Below the touch slop of a scroll view, so that a map inside one receives the drag. */
 const PAN_ACTIVATION_DISTANCE = 7;
@@ -21,9 +21,11 @@ interface MapGestures {
   fitMap(): void;
 }
 
-export function useMapGestures(mapCamera: MapCamera, onTap: (point: Point) => void): MapGestures {
-  const { frame, liveCamera, renderCamera } = mapCamera;
-
+export function useMapGestures(
+  { liveCamera, renderCamera }: MapCamera,
+  frame: MapFrame,
+  onTap: (point: Point) => void,
+): MapGestures {
   const settleCamera = (): void => {
     "worklet";
     scheduleOnRN(renderCamera, liveCamera.get());

@@ -9,7 +9,12 @@ import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
 import type { MapCamera } from "@/hooks/use-map-camera";
 import { useMapGestures } from "@/hooks/use-map-gestures";
 import type { Bounds, Point, Size } from "@/lib/geo/route-geometry";
-import { type Camera, computeRelativeCamera, projectPoint } from "@/lib/map-view/camera";
+import {
+  type Camera,
+  computeRelativeCamera,
+  type MapFrame,
+  projectPoint,
+} from "@/lib/map-view/camera";
 import { findTappedPlace, type MapScene } from "@/lib/map-view/map-scene";
 
 const EDGE_INSET = 4;
@@ -43,6 +48,7 @@ function buildTransform(from: Camera, to: Camera, size: Size): Pick<ViewStyle, "
 interface MapCanvasProps {
   label: string;
   size: Size;
+  frame: MapFrame;
   mapCamera: MapCamera;
   scene: MapScene;
   onSelectPlace?: (placeId: string) => void;
@@ -61,6 +67,7 @@ interface MapCanvasProps {
 export function MapCanvas({
   label,
   size,
+  frame,
   mapCamera,
   scene,
   onSelectPlace,
@@ -81,7 +88,7 @@ export function MapCanvas({
     onSelectPlace(place.id);
   }
 
-  const { gesture, fitMap } = useMapGestures(mapCamera, handleTap);
+  const { gesture, fitMap } = useMapGestures(mapCamera, frame, handleTap);
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -111,7 +118,9 @@ export function MapCanvas({
       </View>
       <View style={styles.footer}>
         {footer}
-        <IconButton icon="fit-to-screen-outline" label={t("network.fitMap")} onPress={fitMap} />
+        <View className="ms-auto">
+          <IconButton icon="fit-to-screen-outline" label={t("network.fitMap")} onPress={fitMap} />
+        </View>
       </View>
     </>
   );
@@ -127,7 +136,6 @@ const styles = StyleSheet.create({
     bottom: 8,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: 8,
     pointerEvents: "box-none",
   },

@@ -28,10 +28,10 @@ function NodeRow({ node, onPress }: { node: GraphNode; onPress: () => void }): R
     <Touchable
       aria-label={joinSpokenDetails(name, ...details)}
       onPress={onPress}
-      className="flex-row items-center gap-3 py-2.5 pe-2.5 ps-4"
+      className="flex-row items-center py-2.5 pe-2 ps-3.5"
     >
       <PlaceMarker category={place.category} />
-      <View className="flex-1">
+      <View className="flex-1 ps-2.5">
         <AppText variant="label" color={isUnnamedPlace(place) ? "textSecondary" : "textPrimary"}>
           {name}
         </AppText>

@@ -70,6 +70,7 @@ export function StreetMap({ label, content, size, onSelectPlace }: StreetMapProp
       <MapCanvas
         label={label}
         size={size}
+        frame={frame}
         mapCamera={mapCamera}
         scene={scene}
         onSelectPlace={onSelectPlace}

@@ -19,7 +19,7 @@ const DEFAULT_NAMES =
     ",",
   );
 
-export interface RandomNetworkOptions {
+interface RandomNetworkOptions {
   seed: number;
   placeCount: number;
   /** No trip connects two cities. */

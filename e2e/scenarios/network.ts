@@ -4,7 +4,7 @@ import { storeRandomNetwork } from "@/dev/simulation/random-network";
 import { openTuesday } from "@/e2e/scenarios/today";
 import { invalidateHistory } from "@/lib/store/history-api";
 
-export const STREET_MAP_ON = { streetMapOn: true, streetMapConsented: true };
+const STREET_MAP_ON = { streetMapOn: true, streetMapConsented: true };
 export const EMPTY_NETWORK = { path: "/network", history: "empty" };
 
 const LONG_NAMES = [
@@ -46,7 +46,7 @@ export const findLabel = ({ app }, name) =>
 /** Labels take no pointer events; the viewport's gesture finds what is under the pointer. */
 export const tapLabel = (preview, name) => findLabel(preview, name).click({ force: true });
 
-export const showStreetMap = (preview) => preview.pressControl("streetMap.title", "radio");
+const showStreetMap = (preview) => preview.pressControl("streetMap.title", "radio");
 
 function defineRandomScenario(name, networkOptions, prepareFurther) {
   return {

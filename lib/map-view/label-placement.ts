@@ -18,6 +18,8 @@ import {
 const FONT_SIZE_PER_MARKER_SCALE = 15;
 const MIN_FONT_SIZE = 11;
 const HUB_FONT_SIZE_INCREASE = 2;
+/** Text has a minimum size, so below this scale the labels that cover strokes would hide the map. */
+const MIN_COVERING_MARKER_SCALE = 0.45;
 const MARKER_GAP = 2;
 /** The padding and leading of a label, which a stroke may touch. */
 const INK_INSET = 1.5;
@@ -128,6 +130,10 @@ function computeStrokeCost(bounds: Bounds, { segments }: Obstacles): number {
   return cost;
 }
 
+function mayCoverStrokes({ place, markerScale }: SceneNode): boolean {
+  return place.category !== "other" || markerScale >= MIN_COVERING_MARKER_SCALE;
+}
+
 function chooseLabel(
   node: SceneNode,
   shapes: readonly LabelShape[],
@@ -182,7 +188,7 @@ export function placeLabels(
       labels: labels.filter(({ bounds }) => intersectsBounds(bounds, vicinity)),
       segments: segments.filter(({ bounds }) => intersectsBounds(bounds, vicinity)),
     });
-    if (label) labels.push(label);
+    if (label && (!label.coversStroke || mayCoverStrokes(node))) labels.push(label);
   }
   return labels;
 }

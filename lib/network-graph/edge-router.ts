@@ -22,7 +22,7 @@ import type { EdgeRoute, GraphEdge, Lane } from "@/lib/network-graph/types";
 /** In cells of extra length, per reserved vertex. */
 const RESERVATION_PENALTY = 2;
 
-export interface EdgeRouter {
+interface EdgeRouter {
   /** Keeps other routes off the straight line that `edge` may take. `findRoute` ends the reservation. */
   reserveStraightRoute(edge: GraphEdge): void;
   /** Finds a route around everything that the grid holds, or an arrow if it must exceed `maxLength`. */
@@ -34,6 +34,14 @@ export interface EdgeRouter {
 interface StraightSection {
   direction: number;
   links: number[];
+}
+
+/** One link of a route. Its lengths are measured from the start of the route. */
+interface RouteStep {
+  link: number;
+  lane: Lane;
+  startLength: number;
+  endLength: number;
 }
 
 function splitAtBends(links: readonly number[]): StraightSection[] {
@@ -105,7 +113,7 @@ export function createEdgeRouter(grid: RoutingGrid, positions: readonly Point[])
     },
 
     occupyRoute({ edge, runs, ending }) {
-      const steps: { link: number; lane: Lane; startLength: number; endLength: number }[] = [];
+      const steps: RouteStep[] = [];
       let vertex = getVertex(grid, positions[edge.spokeIndex]);
       let length = 0;
       for (const { direction, linkCount, lane } of runs) {

@@ -11,7 +11,7 @@ const MAX_SMALL_NODE_COUNT = 16;
 /** One pass per radius, in cells. Moving a node costs time in proportion to its degree. */
 const SEARCH_LIMITS = {
   small: { radii: [3, 3, 2, 2, 1], maxDegree: 12 },
-  large: { radii: [2, 1, 1], maxDegree: 6 },
+  large: { radii: [2, 1], maxDegree: 6 },
 };
 /** In cells. A node with more edges needs more room for them to fan out. */
 const CLEARANCE = { base: 1.6, perEdge: 0.17, max: 2.9 };

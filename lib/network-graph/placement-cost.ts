@@ -98,10 +98,12 @@ function computeObstructionCost(point: Point, start: Point, end: Point): number 
   const offsetX = point.x - start.x;
   const offsetY = point.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  const crossProduct = offsetX * deltaY - offsetY * deltaX;
+  const squaredClearance = (crossProduct * crossProduct) / squaredLength;
+  if (squaredClearance >= PREFERRED_EDGE_CLEARANCE * PREFERRED_EDGE_CLEARANCE) return 0;
   const projection = offsetX * deltaX + offsetY * deltaY;
   if (projection <= 0 || projection >= squaredLength) return 0;
-  const clearance = Math.abs(offsetX * deltaY - offsetY * deltaX) / Math.sqrt(squaredLength);
-  return WEIGHTS.obstruction * Math.max(0, 1 - clearance / PREFERRED_EDGE_CLEARANCE);
+  return WEIGHTS.obstruction * (1 - Math.sqrt(squaredClearance) / PREFERRED_EDGE_CLEARANCE);
 }
 
 function computeAngleCost(vertex: Point, firstEnd: Point, secondEnd: Point): number {

@@ -30,7 +30,7 @@ const ROUTING_PROFILES = {
 };
 
 /** Yields after each unit of work, so that the caller can spread the layout over several frames. */
-export type LayoutTask = Generator<void, LayoutLevel>;
+type LayoutTask = Generator<void, LayoutLevel>;
 
 function getOverviewLimits(nodeCount: number): typeof COMPLETE_OVERVIEW {
   return nodeCount <= COMPLETE_OVERVIEW.nodeCount ? COMPLETE_OVERVIEW : PARTIAL_OVERVIEW;

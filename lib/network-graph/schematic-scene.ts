@@ -1,7 +1,13 @@
 import type { Mode } from "@/lib/domain/types";
 import { type Bounds, computeBounds } from "@/lib/geo/route-geometry";
 import { containsPoint, expandBounds, uniteBounds } from "@/lib/map-view/bounds";
-import { type Camera, fitCamera, type MapFrame, projectPoint } from "@/lib/map-view/camera";
+import {
+  type Camera,
+  fitCamera,
+  type MapFrame,
+  projectBounds,
+  projectPoint,
+} from "@/lib/map-view/camera";
 import { placeLabels } from "@/lib/map-view/label-placement";
 import {
   clipPolyline,
@@ -26,8 +32,7 @@ const MIN_DETAIL_CELL_SIZE = 21;
 const MAX_DETAIL_CELL_SIZE = 80;
 const NODE_PADDING = 40;
 const ROUTE_PADDING = 14;
-/** Finer levels can add nodes just outside the overview. */
-const PAN_MARGIN_CELLS = 3.5;
+const PAN_MARGIN_CELLS = 3;
 const MARKER_SCALE = 0.88;
 const LANE_WIDTH = 8;
 const CURVE_LENGTH = 11;
@@ -55,6 +60,12 @@ export function getLevelIndex({ scale }: Camera): number {
   return Math.max(0, Math.floor(Math.log2(scale / MIN_DETAIL_CELL_SIZE)));
 }
 
+/** Each level has its own limits, because it can add nodes outside the previous one. */
+export function getPanBounds({ bounds, resolution }: LayoutLevel): Bounds {
+  const gridToWorld = { scale: 1 / resolution, offsetX: 0, offsetY: 0 };
+  return projectBounds(gridToWorld, expandBounds(bounds, PAN_MARGIN_CELLS));
+}
+
 /** Fits `overview` into `area` of the viewport. One world unit is a cell of the overview. */
 export function frameSchematic(overview: LayoutLevel, levelCount: number, area: Bounds): MapFrame {
   const nodeBounds = computeBounds(overview.positions);
@@ -65,7 +76,7 @@ export function frameSchematic(overview: LayoutLevel, levelCount: number, area: 
   return {
     area,
     fittedCamera,
-    panBounds: expandBounds(overview.bounds, PAN_MARGIN_CELLS),
+    panBounds: getPanBounds(overview),
     minScale: fittedCamera.scale,
     maxScale: MAX_DETAIL_CELL_SIZE * 2 ** (levelCount - 1),
   };

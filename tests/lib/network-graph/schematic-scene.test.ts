@@ -7,6 +7,7 @@ import {
   buildSchematicScene,
   computeEdgeWidth,
   frameSchematic,
+  getPanBounds,
 } from "@/lib/network-graph/schematic-scene";
 import {
   createSceneContext,
@@ -112,7 +113,7 @@ test("every place of the finest level is within the pan limits", () => {
   const levels = layOutAllLevels(
     generateRandomGraph({ seed: 3, placeCount: 500, cityCount: 4 }).topology,
   );
-  const { panBounds } = frameSchematic(levels[0], levels.length, VIEWPORT_BOUNDS);
+  const panBounds = getPanBounds(levels.at(-1));
   const { positions, resolution } = levels.at(-1);
 
   expect(

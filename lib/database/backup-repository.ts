@@ -65,6 +65,11 @@ export function createHistorySnapshot(database: Database): Promise<HistorySnapsh
   });
 }
 
+/** Bytes reach SQLite as they are; a string parameter is converted on the way. */
+function encodeJson(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
+
 /** Inserts `rows` in one call. `columns` must come from code, never from a file. */
 export async function insertTableRows(
   transaction: SqlDatabase,
@@ -74,15 +79,13 @@ export async function insertTableRows(
 ): Promise<void> {
   await transaction.runStatement(
     `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     SELECT ${columns.map((column) => `value ->> '${column}'`).join()}
+     FROM json_each(CAST(? AS TEXT))`,
+    [encodeJson(rows)],
   );
 }
 
-/**
- * Unlike `insertFixes`, this keeps each fix's id, and is tuned for millions of rows: the JSON is
- * bound as bytes, which need no conversion, and each tuple is parsed once.
- */
+/** Unlike `insertFixes`, this keeps each fix's id. Materialized JSONB parses each tuple only once. */
 export async function insertFixTuples(
   transaction: SqlDatabase,
   lineId: string,
@@ -92,6 +95,6 @@ export async function insertFixTuples(
     `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(?2 AS TEXT)))
      INSERT INTO fixes (lineId, ${FIX_TUPLE_COLUMNS.join()})
      SELECT ?1, ${FIX_TUPLE_COLUMNS.map((_, index) => `tuple ->> '$[${index}]'`).join()} FROM tuples`,
-    [lineId, new TextEncoder().encode(JSON.stringify(tuples))],
+    [lineId, encodeJson(tuples)],
   );
 }

@@ -15,8 +15,18 @@ export type RecordTable = (typeof RECORD_TABLES)[number];
 export const HISTORY_TABLES = [...RECORD_TABLES, "fixes"] as const;
 export type HistoryTable = (typeof HISTORY_TABLES)[number];
 
+/** With foreign keys on, DELETE visits each of millions of rows, whereas DROP frees whole pages. */
+async function recreateFixesTable(transaction: SqlDatabase): Promise<void> {
+  const definitions = await transaction.queryRows<{ sql: string }>(
+    "SELECT sql FROM sqlite_schema WHERE tbl_name = 'fixes' AND sql IS NOT NULL ORDER BY rowid",
+  );
+  await transaction.executeScript("DROP TABLE main.fixes");
+  for (const { sql } of definitions) await transaction.executeScript(sql);
+}
+
 export async function deleteAllRows(transaction: SqlDatabase): Promise<void> {
-  for (const table of [...HISTORY_TABLES].reverse())
+  await recreateFixesTable(transaction);
+  for (const table of [...RECORD_TABLES].reverse())
     await transaction.runStatement(`DELETE FROM ${table}`);
 }
 

@@ -162,6 +162,16 @@ describe("deleting everything", () => {
     expect(Object.values(await dumpHistory(fixture)).flat()).toEqual([]);
   });
 
+  test("leaves the schema as it was", async () => {
+    const fixture = await createErrandFixture();
+    const readSchema = () => fixture.queryRows("SELECT name, sql FROM sqlite_schema ORDER BY name");
+    const expectedSchema = await readSchema();
+
+    await deleteEverything(fixture);
+
+    expect(await readSchema()).toEqual(expectedSchema);
+  });
+
   test("clears the map tiles", async () => {
     const fixture = await createErrandFixture();
     const clearCache = jest.spyOn(fixture.device.tileSource, "clearCache");

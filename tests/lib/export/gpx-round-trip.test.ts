@@ -1,7 +1,7 @@
-import { importFiles } from "@/lib/import/import-files";
 import { getDayKey } from "@/lib/time/days";
 import { MINUTE_MS } from "@/lib/time/durations";
-import { ERRAND_LEGS, exportDays, pickFile } from "@/tests/support/data-fixture";
+import { ERRAND_LEGS, exportDays } from "@/tests/support/data-fixture";
+import { importContents } from "@/tests/support/import-fixture";
 import { createRuntimeFixture, START_MS, stayFor, travelTo } from "@/tests/support/runtime-fixture";
 
 async function summarizeHistory({ queryRows, countRows }) {
@@ -49,8 +49,8 @@ test.each([
     await source.runtime.recorder.endLine();
     const target = await createRuntimeFixture();
 
-    const file = await pickFile(target, await exportDays(source, "gpx", getDayKey(START_MS)));
-    await importFiles(target.runtime.database, [file], { nowMs: source.device.clock.getNowMs() });
+    const text = await exportDays(source, "gpx", getDayKey(START_MS));
+    await importContents(target, [text], { nowMs: source.device.clock.getNowMs() });
 
     expect(await source.countRows("stays")).toBe(stayCount);
     expect(await summarizeHistory(target)).toEqual(await summarizeHistory(source));

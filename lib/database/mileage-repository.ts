@@ -7,7 +7,7 @@ import type { Settings } from "@/lib/settings/settings-schema";
 export type MileageFilter = "all" | "unmarked" | "suggested";
 export type PurposeGroup = Purpose | "unmarked";
 
-export interface MileageScope {
+interface MileageScope {
   range: TimeRange;
   rateUnit: Settings["rateUnit"];
 }

@@ -9,8 +9,8 @@ import {
 } from "@/tests/support/runtime-fixture";
 
 export const ERRAND_DAY = "2027-01-05";
-export const BAKERY = offsetFromOrigin(700);
-export const CLINIC = offsetFromOrigin(700, 3000);
+const BAKERY = offsetFromOrigin(700);
+const CLINIC = offsetFromOrigin(700, 3000);
 export const ERRAND_LEGS = [
   travelTo("walk", 700),
   stayFor(20),

@@ -30,6 +30,7 @@ const MERGE_SQL = `
     ORDER BY arrivedAt;
 
   UPDATE staging.trips SET
+    hidden = 0,
     startPlaceId = (SELECT placeId FROM main.stays WHERE id = fromStayId),
     endPlaceId = (SELECT placeId FROM main.stays WHERE id = toStayId);
   INSERT INTO main.trips SELECT * FROM staging.trips;

@@ -1,4 +1,5 @@
 /** Reads the staged content of one file back in time order. */
+import { decodePathPoints } from "@/lib/database/import-paths";
 import { readQueryPages } from "@/lib/database/import-staging";
 import type { RawFix } from "@/lib/domain/types";
 import type { PathPoint, PointSpan, TimelineRecord } from "@/lib/import/types";
@@ -21,8 +22,10 @@ export interface StagedRecord {
 export function clearStagedSources(database: SqlDatabase): Promise<void> {
   return database.executeScript(`
     DELETE FROM staging.trackPoints;
+    DELETE FROM staging.paths;
     DELETE FROM staging.pathPoints;
-    DELETE FROM staging.records;
+    DELETE FROM staging.visits;
+    DELETE FROM staging.activities;
     DELETE FROM staging.pathRanges;
   `);
 }
@@ -74,26 +77,24 @@ export async function* readStagedRecords(
 ): AsyncGenerator<StagedRecord[], void> {
   const pages = readQueryPages<{ record: string; pathJson: string }>(
     database,
-    `SELECT record, record ->> 'startMs' AS startMs, record ->> 'endMs' AS endMs
-     FROM staging.records ORDER BY startMs, record ->> 'isNested', endMs DESC, rowid`,
-    `record, iif(record ->> 'kind' = 'activity', (
-       SELECT json_group_array(json_object('t', t, 'lat', lat, 'lon', lon)) FROM (
-         SELECT * FROM staging.pathPoints WHERE t BETWEEN page.startMs AND page.endMs ORDER BY t, rowid
+    `SELECT kind, startMs, endMs, isNested, rowid AS ordinal, json_object(
+       'kind', kind, 'startMs', startMs, 'endMs', endMs, 'center', json(center), 'name', name,
+       'category', category, 'googlePlaceId', googlePlaceId, 'isNested', json(iif(isNested, 'true', 'false'))
+     ) AS record FROM staging.visits
+     UNION ALL SELECT kind, startMs, endMs, 0, rowid, json_object(
+       'kind', kind, 'startMs', startMs, 'endMs', endMs, 'start', json(start), 'end', json(end),
+       'distanceM', distanceM, 'mode', mode, 'waypoints', json(waypoints)
+     ) FROM staging.activities
+     ORDER BY startMs, isNested, endMs DESC, ordinal`,
+    `record, iif(kind = 'activity', (
+       SELECT json_group_array(json_array(t, latE7, lonE7)) FROM (
+         SELECT * FROM staging.pathPoints WHERE t BETWEEN page.startMs AND page.endMs ORDER BY t, ordinal
        )
      ), '[]') AS pathJson`,
   );
   for await (const rows of pages)
     yield rows.map((row) => ({
       record: JSON.parse(row.record),
-      pathPoints: JSON.parse(row.pathJson),
+      pathPoints: decodePathPoints(row.pathJson),
     }));
-}
-
-/** Turns the points of the staged path ranges into staged fixes, without their crossing to JavaScript again. */
-export async function copyPathFixes(database: SqlDatabase): Promise<void> {
-  await database.runStatement(
-    `INSERT INTO staging.fixes (lineId, t, id, lat, lon)
-     SELECT lineId, t, point.rowid, lat, lon
-     FROM staging.pathRanges CROSS JOIN staging.pathPoints AS point ON t BETWEEN firstMs AND lastMs`,
-  );
 }

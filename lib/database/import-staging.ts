@@ -2,8 +2,9 @@
  * The staging database of an import. SQLite unlinks its file on creation, so nothing in it
  * survives the import or the process, and filling it needs no transaction on the history.
  */
-import type { Fix, ImportBatch, Line, Pause, Place, RawFix, Stay, Trip } from "@/lib/domain/types";
-import type { PathPoint, PointSpan, TimelineRecord } from "@/lib/import/types";
+import type { DetectedTrip } from "@/lib/database/trip-repository";
+import type { Fix, ImportBatch, Line, Pause, Place, RawFix, Stay } from "@/lib/domain/types";
+import type { ActivityRecord, PointSpan, VisitRecord } from "@/lib/import/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 const PAGE_ROW_COUNT = 200;
@@ -13,8 +14,10 @@ const CREATE_TABLES_SQL = `
     trackId, t, ordinal, segmentId, lat, lon, accuracyM, speedMps, altitudeM,
     PRIMARY KEY (trackId, t, ordinal)
   ) WITHOUT ROWID;
-  CREATE TABLE staging.pathPoints (t, lat, lon, UNIQUE (t, lat, lon) ON CONFLICT IGNORE);
-  CREATE TABLE staging.records (record);
+  CREATE TABLE staging.paths (t, latE7, lonE7, offsets);
+  CREATE TABLE staging.pathPoints (t, latE7, lonE7, ordinal, PRIMARY KEY (t, latE7, lonE7)) WITHOUT ROWID;
+  CREATE TABLE staging.visits (kind, startMs, endMs, center, name, category, googlePlaceId, isNested);
+  CREATE TABLE staging.activities (kind, startMs, endMs, start, end, distanceM, mode, waypoints);
   CREATE TABLE staging.pathRanges (lineId, firstMs, lastMs);
 
   CREATE TABLE staging.lines AS SELECT * FROM main.lines LIMIT 0;
@@ -29,18 +32,27 @@ const CREATE_TABLES_SQL = `
   CREATE TABLE staging.endpointLinks (placeId, tripId, side, timeMs);
 `;
 
+/** Paths are most of a Timeline export. Offsets from their first point halve the text that is staged. */
+interface EncodedPath {
+  t: number;
+  latE7: number;
+  lonE7: number;
+  offsets: [seconds: number, latE7: number, lonE7: number][];
+}
+
 /** The row type of each staging table. */
 export interface StagingRows {
   /** `ordinal` is the position in the file. */
   trackPoints: RawFix & { trackId: number; segmentId: number; ordinal: number };
-  pathPoints: PathPoint;
-  records: { record: TimelineRecord };
+  paths: EncodedPath;
+  visits: VisitRecord;
+  activities: ActivityRecord;
   /** The path points that become fixes of a line. */
   pathRanges: PointSpan & { lineId: string };
   lines: Line;
   pauses: Pause;
   fixes: Fix;
-  trips: Trip;
+  trips: Omit<DetectedTrip, "startPlaceId" | "endPlaceId">;
   importBatches: ImportBatch;
   stays: Omit<Stay, "placeId" | "note" | "hidden"> & Pick<Place, "name" | "category">;
   places: Place;

@@ -1,3 +1,4 @@
+import { encodePath, poolPathPoints } from "@/lib/database/import-paths";
 import { clearStagedSources } from "@/lib/database/import-sources";
 import type { RawFix } from "@/lib/domain/types";
 import { readTextChunks } from "@/lib/files/text-chunks";
@@ -32,8 +33,9 @@ function createStagingSink(
   }
 
   return {
-    addPathPoint(fix) {
-      if (isUsableFix(fix)) writer.addRow("pathPoints", { t: fix.t, lat: fix.lat, lon: fix.lon });
+    addPath(fixes) {
+      const usableFixes = fixes.filter(isUsableFix);
+      if (usableFixes.length > 0) writer.addRow("paths", encodePath(usableFixes));
     },
 
     addTrackPoint(fix, trackId, segmentId) {
@@ -50,7 +52,8 @@ function createStagingSink(
         summary.skippedCounts.incomplete += 1;
         return;
       }
-      writer.addRow("records", { record });
+      if (record.kind === "visit") writer.addRow("visits", record);
+      else writer.addRow("activities", record);
       // Counted now for the progress display; a record that is skipped later is subtracted.
       summary[record.kind === "visit" ? "stayCount" : "tripCount"] += 1;
       countEntry(record.startMs);
@@ -74,5 +77,6 @@ export async function stageFile(
   }
   const metadata = parser.finishParsing();
   await session.writer.flushRows();
+  await poolPathPoints(session.database);
   return { ...metadata, entryCount: state.entryCount };
 }

@@ -42,8 +42,8 @@ export type TimelineRecord = VisitRecord | ActivityRecord;
 /** Receives what a parser finds. Null stands for an entry without a valid time or position. */
 export interface RecordSink {
   addRecord(record: TimelineRecord | null): void;
-  /** A point of whichever activity covers its time. */
-  addPathPoint(fix: RawFix | null): void;
+  /** Each point belongs to whichever activity covers its time. */
+  addPath(fixes: readonly (RawFix | null)[]): void;
   /** A point that needs stop detection.  */
   addTrackPoint(fix: RawFix | null, trackId: number, segmentId: number): void;
 }

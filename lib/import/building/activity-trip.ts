@@ -1,4 +1,4 @@
-import type { Coordinate, RawFix, TimeRange, TripMetrics } from "@/lib/domain/types";
+import type { Coordinate, RawFix, TripMetrics } from "@/lib/domain/types";
 import { computeDistanceM } from "@/lib/geo/distance";
 import type { ActivityRecord, PathPoint } from "@/lib/import/types";
 import { guessModeFromAverageSpeed } from "@/lib/segmentation/mode-classification";
@@ -23,11 +23,15 @@ function listCumulativeDistancesM(route: readonly Coordinate[]): number[] {
   });
 }
 
-/** The time lies strictly inside `range`, so that the fix is on the route of no neighboring trip. */
-function createWaypointFix(waypoint: Coordinate, range: TimeRange, fraction: number): RawFix {
-  const timeMs = range.startMs + Math.round((range.endMs - range.startMs) * fraction);
-  const t = Math.min(Math.max(timeMs, range.startMs + 1), range.endMs - 1);
-  return { t, ...waypoint, accuracyM: null, speedMps: null, altitudeM: null };
+/** The times lie strictly inside the activity, so that no fix is on the route of a neighboring trip. */
+function buildWaypointFixes({ startMs, endMs, start, end, waypoints }: LocatedActivity): RawFix[] {
+  const distancesM = listCumulativeDistancesM([start, ...waypoints, end]);
+  const routeLengthM = distancesM[distancesM.length - 1] || 1;
+  return waypoints.map((waypoint, index) => {
+    const timeMs = startMs + Math.round(((endMs - startMs) * distancesM[index + 1]) / routeLengthM);
+    const t = Math.min(Math.max(timeMs, startMs + 1), endMs - 1);
+    return { t, ...waypoint, accuracyM: null, speedMps: null, altitudeM: null };
+  });
 }
 
 function computeMaxPathSpeedMps(pathPoints: readonly PathPoint[]): number {
@@ -53,21 +57,12 @@ export function buildActivityTrip(
 ): ActivityTrip {
   const { startMs, endMs, start, end, waypoints } = activity;
   const usesWaypoints = waypoints.length > pathPoints.length;
-  const distancesM = listCumulativeDistancesM([
-    start,
-    ...(usesWaypoints ? waypoints : pathPoints),
-    end,
-  ]);
-  const routeLengthM = distancesM[distancesM.length - 1];
-  const distanceM = activity.distanceM ?? routeLengthM;
+  const route = [start, ...(usesWaypoints ? waypoints : pathPoints), end];
+  const distanceM = activity.distanceM ?? listCumulativeDistancesM(route)[route.length - 1];
   const durationS = (endMs - startMs) / SECOND_MS;
   const averageSpeedMps = distanceM / durationS;
   return {
-    waypointFixes: usesWaypoints
-      ? waypoints.map((waypoint, index) =>
-          createWaypointFix(waypoint, activity, distancesM[index + 1] / (routeLengthM || 1)),
-        )
-      : null,
+    waypointFixes: usesWaypoints ? buildWaypointFixes(activity) : null,
     metrics: {
       startAt: startMs,
       endAt: endMs,

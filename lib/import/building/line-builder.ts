@@ -1,5 +1,5 @@
 import { generateId } from "@/lib/domain/ids";
-import type { Coordinate, RawFix, TimeRange, Trip, TripMetrics } from "@/lib/domain/types";
+import type { Coordinate, RawFix, TimeRange, TripMetrics } from "@/lib/domain/types";
 import type { ImportSession } from "@/lib/import/import-session";
 import type { PlaceLabel } from "@/lib/import/types";
 
@@ -14,15 +14,6 @@ export interface LineBuilder {
   finishLine(range: TimeRange): void;
 }
 
-const INITIAL_TRIP_FIELDS = {
-  startPlaceId: null,
-  endPlaceId: null,
-  modeUser: null,
-  note: null,
-  hidden: false,
-  purpose: null,
-} satisfies Partial<Trip>;
-
 export function createLineBuilder({ writer, lineRanges, summary }: ImportSession): LineBuilder {
   const lineId = generateId();
   let nextFixId = 0;
@@ -35,8 +26,8 @@ export function createLineBuilder({ writer, lineRanges, summary }: ImportSession
   /** Ends the pending trip at `stayId`, where the next trip then starts. */
   function markTripBoundary(stayId: string | null): void {
     if (pendingTrip) {
-      const ids = { id: generateId(), lineId, fromStayId, toStayId: stayId };
-      writer.addRow("trips", { ...ids, ...pendingTrip, ...INITIAL_TRIP_FIELDS });
+      const id = generateId();
+      writer.addRow("trips", { id, lineId, fromStayId, toStayId: stayId, ...pendingTrip });
     }
     pendingTrip = null;
     fromStayId = stayId;

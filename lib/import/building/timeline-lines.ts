@@ -1,4 +1,5 @@
-import { copyPathFixes, readStagedRecords, type StagedRecord } from "@/lib/database/import-sources";
+import { copyPathFixes } from "@/lib/database/import-paths";
+import { readStagedRecords, type StagedRecord } from "@/lib/database/import-sources";
 import type { Coordinate, TimeRange } from "@/lib/domain/types";
 import { computeDistanceM } from "@/lib/geo/distance";
 import { buildActivityTrip } from "@/lib/import/building/activity-trip";

@@ -55,9 +55,11 @@ export function readPhoneSegment(segment: ParsedNode, sink: RecordSink): void {
   if (segment?.visit) sink.addRecord(range && convertVisit(segment.visit, range));
   else if (segment?.activity) sink.addRecord(range && convertActivity(segment.activity, range));
 
-  const pathStartMs = range?.startMs ?? parseTime(segment?.startTime);
-  for (const point of listNodes(segment?.timelinePath))
-    sink.addPathPoint(convertPathPoint(point, pathStartMs));
+  if (!segment?.timelinePath) return;
+  const pathStartMs = range?.startMs ?? parseTime(segment.startTime);
+  sink.addPath(
+    listNodes(segment.timelinePath).map((point) => convertPathPoint(point, pathStartMs)),
+  );
 }
 
 export function readProfileCategories(root: ParsedNode): FileMetadata["categoriesByGooglePlaceId"] {

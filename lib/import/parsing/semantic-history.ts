@@ -3,6 +3,7 @@ import {
   type Coordinate,
   MAX_PLACE_NAME_LENGTH,
   type Mode,
+  type RawFix,
   type TimeRange,
 } from "@/lib/domain/types";
 import { parseActivityType, parseSemanticType } from "@/lib/import/parsing/timeline-vocabulary";
@@ -96,12 +97,14 @@ function convertActivitySegment(segment: ParsedNode): ActivityRecord | null {
   };
 }
 
+function convertRawPathPoint(point: ParsedNode): RawFix | null {
+  const timeMs = parseTime(point?.timestamp ?? point?.timestampMs);
+  return buildFix(timeMs, parseLocation(point), { accuracy: point?.accuracyMeters });
+}
+
 export function readTimelineObject(timelineObject: ParsedNode, sink: RecordSink): void {
   const { placeVisit, activitySegment } = timelineObject ?? {};
   if (placeVisit) sink.addRecord(convertPlaceVisit(placeVisit));
   if (activitySegment) sink.addRecord(convertActivitySegment(activitySegment));
-  for (const point of listNodes(activitySegment?.simplifiedRawPath?.points)) {
-    const timeMs = parseTime(point?.timestamp ?? point?.timestampMs);
-    sink.addPathPoint(buildFix(timeMs, parseLocation(point), { accuracy: point?.accuracyMeters }));
-  }
+  sink.addPath(listNodes(activitySegment?.simplifiedRawPath?.points).map(convertRawPathPoint));
 }

@@ -10,8 +10,11 @@ const MIN_TIME_MS = Date.UTC(1990, 0, 2);
 const MAX_TIME_MS = Date.UTC(2100, 0);
 const DATE_TIME_PATTERN =
   /^(\d{4})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])[T ]([01]\d|2[0-4]):([0-5]\d)(?::([0-5]\d|60)(\.\d+)?)? ?(?:Z|UTC|([+-])([01]\d):?([0-5]\d)?)?$/i;
+/** The one form that `Date.parse` reads alike on every engine, on days that every month has. */
+const CANONICAL_DATE_TIME_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?!00|29)[0-2]\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 const LAT_LNG_PATTERN = /^(?:geo:)?([^°,]+)°? ?,([^°,;]+)°?(?:[,;]|$)/;
-const E7_PER_DEGREE = 1e7;
+export const E7_PER_DEGREE = 1e7;
 const MAX_E7 = 180 * E7_PER_DEGREE;
 
 export function listNodes(value: unknown): ParsedNode[] {
@@ -55,7 +58,10 @@ function parseEpochTime(value: unknown): number | null {
 
 /** Reads an ISO 8601 time, which is UTC without a zone, or epoch seconds or milliseconds. */
 export function parseTime(value: unknown): number | null {
-  const timeMs = parseDateTime(parseText(value) ?? "") ?? parseEpochTime(value);
+  const isCanonical = typeof value === "string" && CANONICAL_DATE_TIME_PATTERN.test(value);
+  const timeMs = isCanonical
+    ? Date.parse(value)
+    : (parseDateTime(parseText(value) ?? "") ?? parseEpochTime(value));
   return timeMs !== null && timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
 }
 

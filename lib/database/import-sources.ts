@@ -22,6 +22,7 @@ export interface StagedRecord {
 export function clearStagedSources(database: SqlDatabase): Promise<void> {
   return database.executeScript(`
     DELETE FROM staging.trackPoints;
+    DELETE FROM staging.acceptedTimes;
     DELETE FROM staging.paths;
     DELETE FROM staging.pathPoints;
     DELETE FROM staging.visits;
@@ -69,6 +70,17 @@ export async function listStagedTrackFixes(
     [trackId, span.firstMs, span.lastMs],
   );
   return JSON.parse(json);
+}
+
+/** Turns the points at the accepted times into staged fixes, without their crossing from JavaScript again. */
+export async function copyTrackFixes(database: SqlDatabase): Promise<void> {
+  await database.runStatement(
+    `INSERT INTO staging.fixes (lineId, t, id, lat, lon, accuracyM, speedMps, altitudeM)
+     SELECT lineId, t, firstFixId + key, lat, lon, accuracyM, speedMps, altitudeM
+     FROM staging.acceptedTimes AS accepted CROSS JOIN json_each(times)
+       CROSS JOIN staging.trackPoints AS point ON point.trackId = accepted.trackId AND t = value
+     WHERE ordinal = (SELECT min(ordinal) FROM staging.trackPoints WHERE trackId = accepted.trackId AND t = value)`,
+  );
 }
 
 /** Yields pages of records by start time. A visit precedes those nested in it. */

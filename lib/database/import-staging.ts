@@ -14,6 +14,7 @@ const CREATE_TABLES_SQL = `
     trackId, t, ordinal, segmentId, lat, lon, accuracyM, speedMps, altitudeM,
     PRIMARY KEY (trackId, t, ordinal)
   ) WITHOUT ROWID;
+  CREATE TABLE staging.acceptedTimes (lineId, firstFixId, trackId, times);
   CREATE TABLE staging.paths (t, latE7, lonE7, offsets);
   CREATE TABLE staging.pathPoints (t, latE7, lonE7, ordinal, PRIMARY KEY (t, latE7, lonE7)) WITHOUT ROWID;
   CREATE TABLE staging.visits (kind, startMs, endMs, center, name, category, googlePlaceId, isNested);
@@ -44,6 +45,8 @@ interface EncodedPath {
 export interface StagingRows {
   /** `ordinal` is the position in the file. */
   trackPoints: RawFix & { trackId: number; segmentId: number; ordinal: number };
+  /** The track points that become fixes of a line. */
+  acceptedTimes: { lineId: string; firstFixId: number; trackId: number; times: number[] };
   paths: EncodedPath;
   visits: VisitRecord;
   activities: ActivityRecord;
@@ -63,8 +66,8 @@ export interface StagingRows {
 /** Collects rows, so that many cross to native code in one call. */
 export interface StagingWriter {
   addRow<Table extends keyof StagingRows>(table: Table, row: StagingRows[Table]): void;
-  /** Writes the tables for which at least `minRowCount` rows have been collected. */
-  flushRows(minRowCount?: number): Promise<void>;
+  /** Writes the tables whose collected rows have at least `minLength` characters of JSON. */
+  flushRows(minLength?: number): Promise<void>;
 }
 
 export async function runWithStaging<Result>(
@@ -81,29 +84,43 @@ export async function runWithStaging<Result>(
 }
 
 /** Rows travel as JSON arrays, which are half as long as objects. */
-async function insertRows(database: SqlDatabase, table: string, rows: object[]): Promise<void> {
-  const columns = Object.keys(rows[0]) as (keyof object)[];
-  const tuples = rows.map((row) => columns.map((column) => row[column]));
+interface RowBatch {
+  columns: string[];
+  tuples: string[];
+  length: number;
+}
+
+async function insertBatch(
+  database: SqlDatabase,
+  table: string,
+  { columns, tuples }: RowBatch,
+): Promise<void> {
   await database.runStatement(
     `INSERT INTO staging.${table} (${columns.join()})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
-    [JSON.stringify(tuples)],
+    [`[${tuples.join()}]`],
   );
 }
 
 export function createStagingWriter(database: SqlDatabase): StagingWriter {
-  const rowsByTable = new Map<string, object[]>();
+  const batchesByTable = new Map<string, RowBatch>();
   return {
     addRow(table, row) {
-      const rows = rowsByTable.get(table);
-      if (rows) rows.push(row);
-      else rowsByTable.set(table, [row]);
+      const batch = batchesByTable.get(table) ?? {
+        columns: Object.keys(row),
+        tuples: [],
+        length: 0,
+      };
+      const tuple = JSON.stringify(batch.columns.map((column) => row[column as keyof typeof row]));
+      batch.tuples.push(tuple);
+      batch.length += tuple.length;
+      batchesByTable.set(table, batch);
     },
-    async flushRows(minRowCount = 1) {
-      for (const [table, rows] of rowsByTable) {
-        if (rows.length < minRowCount) continue;
-        rowsByTable.delete(table);
-        await insertRows(database, table, rows);
+    async flushRows(minLength = 0) {
+      for (const [table, batch] of batchesByTable) {
+        if (batch.length < minLength) continue;
+        batchesByTable.delete(table);
+        await insertBatch(database, table, batch);
       }
     },
   };

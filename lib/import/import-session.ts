@@ -5,7 +5,7 @@ import { yieldAfterTimeSlice } from "@/lib/files/event-loop";
 import { createRangeSet, type RangeSet } from "@/lib/import/range-set";
 import type { ImportSummary } from "@/lib/import/types";
 
-const BATCH_ROW_COUNT = 1000;
+const MIN_BATCH_LENGTH = 64 * 1024;
 
 /** The state that the steps of one import share. */
 export interface ImportSession {
@@ -51,7 +51,7 @@ export async function createImportSession(
       addedRange: null,
     },
     async completeStep() {
-      await writer.flushRows(BATCH_ROW_COUNT);
+      await writer.flushRows(MIN_BATCH_LENGTH);
       await yieldAfterTimeSlice();
       throwIfCancelled();
     },

@@ -6,6 +6,8 @@ import type { PlaceLabel } from "@/lib/import/types";
 /** Stages one line. Stays, trips and pauses must be added in time order, which links trips to stays. */
 export interface LineBuilder {
   addFixes(fixes: readonly RawFix[]): void;
+  /** As `addFixes`, for fixes that are staged points of the track. */
+  addTrackFixes(trackId: number, fixes: readonly RawFix[]): void;
   /** Makes the staged path points of `range`, its end included, fixes of the line. */
   addPathFixes(range: TimeRange): void;
   addStay(range: TimeRange, center: Coordinate, label: PlaceLabel): void;
@@ -39,6 +41,12 @@ export function createLineBuilder({ writer, lineRanges, summary }: ImportSession
         writer.addRow("fixes", { lineId, id: nextFixId, ...fix });
         nextFixId += 1;
       }
+    },
+
+    addTrackFixes(trackId, fixes) {
+      const times = fixes.map((fix) => fix.t);
+      writer.addRow("acceptedTimes", { lineId, firstFixId: nextFixId, trackId, times });
+      nextFixId += fixes.length;
     },
 
     addPathFixes({ startMs, endMs }) {

@@ -1,4 +1,8 @@
-import { listStagedTrackFixes, readStagedTracks } from "@/lib/database/import-sources";
+import {
+  copyTrackFixes,
+  listStagedTrackFixes,
+  readStagedTracks,
+} from "@/lib/database/import-sources";
 import { createLineBuilder, type LineBuilder } from "@/lib/import/building/line-builder";
 import type { ImportSession } from "@/lib/import/import-session";
 import { createRangeSet } from "@/lib/import/range-set";
@@ -52,7 +56,7 @@ async function segmentSpan(
     const timeMs = fixes[fixes.length - 1].t;
     const isClosed = timeMs === span.lastMs;
     const update = segmenter.addFixes(fixes, { timeMs, isClosed });
-    line.addFixes(update.acceptedFixes);
+    line.addTrackFixes(trackId, update.acceptedFixes);
     for (const segment of [
       ...update.finalSegments,
       ...(isClosed ? update.provisionalSegments : []),
@@ -94,4 +98,6 @@ export async function buildTrackLines(
     }
     await session.completeStep();
   }
+  await session.writer.flushRows();
+  await copyTrackFixes(database);
 }

@@ -32,11 +32,19 @@ export function listPlaceUsage(database: SqlDatabase): Promise<PlaceUsage[]> {
   );
 }
 
-export function listTripGroups(database: SqlDatabase): Promise<TripGroup[]> {
-  return database.queryRows<TripGroup>(
-    `SELECT originPlaceId, destinationPlaceId, mode, count(*) AS tripCount
-     FROM visibleTrips GROUP BY originPlaceId, destinationPlaceId, mode`,
+/** There can be thousands of groups, so they cross from native code as one string. */
+export async function listTripGroups(database: SqlDatabase): Promise<TripGroup[]> {
+  const [{ json }] = await database.queryRows<{ json: string }>(
+    `SELECT json_group_array(json_object(
+       'originPlaceId', originPlaceId, 'destinationPlaceId', destinationPlaceId,
+       'mode', mode, 'tripCount', tripCount
+     )) AS json
+     FROM (
+       SELECT originPlaceId, destinationPlaceId, mode, count(*) AS tripCount
+       FROM visibleTrips GROUP BY originPlaceId, destinationPlaceId, mode
+     )`,
   );
+  return JSON.parse(json);
 }
 
 /**

@@ -8,10 +8,22 @@ import {
 import type { GraphEdge } from "@/lib/network-graph/types";
 
 const MAX_SMALL_NODE_COUNT = 16;
-/** One pass per radius, in cells. Moving a node costs time in proportion to its degree. */
+
+/** Returns the offsets of a square of grid points, without its center. */
+function listMoves(radius: number, step = 1): Point[] {
+  const deltas = Array.from(
+    { length: (2 * radius) / step + 1 },
+    (_, index) => index * step - radius,
+  );
+  return deltas
+    .flatMap((y) => deltas.map((x) => ({ x, y })))
+    .filter(({ x, y }) => x !== 0 || y !== 0);
+}
+
+/** Each pass tries its moves on every node. Moving a node costs time in proportion to its degree. */
 const SEARCH_LIMITS = {
-  small: { radii: [3, 3, 2, 2, 1], maxDegree: 12 },
-  large: { radii: [2, 1], maxDegree: 6 },
+  small: { passes: [3, 3, 2, 2, 1].map((radius) => listMoves(radius)), maxDegree: 12 },
+  large: { passes: [listMoves(2, 2), listMoves(1)], maxDegree: 6 },
 };
 /** In cells. A node with more edges needs more room for them to fan out. */
 const CLEARANCE = { base: 1.6, perEdge: 0.17, max: 2.9 };
@@ -58,22 +70,20 @@ function createProblem(
 function moveToCheapestPoint(
   problem: PlacementProblem,
   index: number,
-  radius: number,
+  moves: readonly Point[],
   gridSize: Size,
 ): void {
   const origin = problem.positions[index];
   let cheapestPoint = origin;
   let lowestCost = computePlacementCost(problem, index, Infinity);
-  for (let y = origin.y - radius; y <= origin.y + radius; y += 1) {
-    for (let x = origin.x - radius; x <= origin.x + radius; x += 1) {
-      const point = { x, y };
-      if (!isInsideGrid(point, gridSize) || (x === origin.x && y === origin.y)) continue;
-      problem.positions[index] = point;
-      const cost = computePlacementCost(problem, index, lowestCost);
-      if (cost < lowestCost) {
-        cheapestPoint = point;
-        lowestCost = cost;
-      }
+  for (const move of moves) {
+    const point = { x: origin.x + move.x, y: origin.y + move.y };
+    if (!isInsideGrid(point, gridSize)) continue;
+    problem.positions[index] = point;
+    const cost = computePlacementCost(problem, index, lowestCost);
+    if (cost < lowestCost) {
+      cheapestPoint = point;
+      lowestCost = cost;
     }
   }
   problem.positions[index] = cheapestPoint;
@@ -86,12 +96,12 @@ export function placeNodes(
   gridSize: Size,
 ): Point[] {
   const problem = createProblem(offsets, edges.slice(0, MAX_RATED_EDGE_COUNT), gridSize);
-  const { radii, maxDegree } =
+  const { passes, maxDegree } =
     SEARCH_LIMITS[offsets.length <= MAX_SMALL_NODE_COUNT ? "small" : "large"];
-  for (const radius of radii) {
+  for (const moves of passes) {
     for (let index = 0; index < offsets.length; index += 1) {
       if (problem.neighborIndexes[index].length > maxDegree) continue;
-      moveToCheapestPoint(problem, index, radius, gridSize);
+      moveToCheapestPoint(problem, index, moves, gridSize);
     }
   }
   return problem.positions;

@@ -34,9 +34,11 @@ function listWithheldSettings(settings: BackupSettings): AppThunk<Promise<Guarde
 }
 
 function restoreSettings(settings: BackupSettings): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const changes = { ...settings };
     for (const setting of await dispatch(listWithheldSettings(settings))) changes[setting] = false;
+    // Turning the lock off needs a prompt, so a backup cannot do it.
+    changes.lockOn ||= getState().settings.lockOn;
     await dispatch(changeSettings(changes));
   };
 }

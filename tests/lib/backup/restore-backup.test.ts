@@ -84,6 +84,14 @@ describe("a round trip", () => {
     expect(getSettings(target)).toEqual(getSettings(source));
   });
 
+  test("does not turn this device's lock off", async () => {
+    const source = await createRuntimeFixture({ settings: { lockOn: false } });
+
+    const target = await restoreOnNewDevice(source, { settings: { lockOn: true } });
+
+    expect(getSettings(target).lockOn).toBe(true);
+  });
+
   test("leaves the lock off on a device without a screen lock", async () => {
     const source = await createRuntimeFixture({ settings: { lockOn: true } });
     const prepareDevice = ({ authenticator }) => (authenticator.state.hasScreenLock = false);

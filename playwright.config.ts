@@ -24,7 +24,7 @@ export default defineConfig({
     { name: "screenshots", testMatch: "capture-screenshots.ts" },
   ],
   webServer: {
-    command: `npx sirv dev/dist --single --dev --quiet --host 127.0.0.1 --port ${port}`,
+    command: `npm run -s serve:preview -- --port ${port}`,
     port,
   },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SheetActions } from "@/components/data/sheet-actions";
 import { Banner } from "@/components/ui/banner";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useAppSelector, useRuntime } from "@/hooks/use-runtime";
 import { useSaveReporter } from "@/hooks/use-save-reporter";
 

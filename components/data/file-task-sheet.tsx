@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SheetActions } from "@/components/data/sheet-actions";
 import { TaskSheet } from "@/components/data/task-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useDataTask } from "@/hooks/use-data-task";
 import { useAppDispatch } from "@/hooks/use-runtime";
 import { useToast } from "@/hooks/use-toast";

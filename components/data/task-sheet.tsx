@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SheetActions } from "@/components/data/sheet-actions";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button, type LabeledAction } from "@/components/ui/button";
 import { ProgressTrack } from "@/components/ui/progress-track";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import type { DataTask } from "@/hooks/use-data-task";
 import { useFormatter } from "@/hooks/use-formatter";
 import { joinDetails } from "@/lib/i18n/text";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { TimePicker } from "@/components/reminders/time-picker";
 import { WeekdayPicker } from "@/components/reminders/weekday-picker";
-import { AppText } from "@/components/ui/app-text";
 import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
+import { FieldError } from "@/components/ui/field-error";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useReminderEdits } from "@/hooks/use-reminder-edits";
@@ -35,17 +35,7 @@ function ReminderForm({ reminder, onClose }: ReminderSheetProps): ReactElement {
       <TimePicker value={timeOfDay} onChange={setTimeOfDay} />
       <LabeledGroup label={t("reminders.days")}>
         <WeekdayPicker days={days} onChange={setDays} />
-        {days.length === 0 && (
-          <AppText
-            role="alert"
-            variant="secondary"
-            weight="semibold"
-            color="dangerText"
-            className="px-1"
-          >
-            {t("reminders.dayRequired")}
-          </AppText>
-        )}
+        {days.length === 0 && <FieldError message={t("reminders.dayRequired")} />}
       </LabeledGroup>
       <ButtonRow>
         <Button

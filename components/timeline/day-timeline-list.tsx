@@ -1,5 +1,6 @@
 import { dequal } from "dequal";
 import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { EmptyDay } from "@/components/timeline/empty-day";
@@ -8,6 +9,7 @@ import { ContinuationRow, PauseRow } from "@/components/timeline/gap-rows";
 import { LivePositionRow } from "@/components/timeline/live-position-row";
 import { StayRow } from "@/components/timeline/stay-row";
 import { TripRow } from "@/components/timeline/trip-row";
+import { LabeledGroup } from "@/components/ui/labeled-group";
 import { QueryFallback } from "@/components/ui/query-content";
 import { useContentPadding } from "@/components/ui/screen";
 import { SwipeArea } from "@/components/ui/swipe-area";
@@ -15,6 +17,15 @@ import { useDayTimelineQuery } from "@/hooks/queries/timeline-queries";
 import { useSelectedDay } from "@/hooks/use-selected-day";
 import { shiftDayKey } from "@/lib/time/days";
 import type { TimelineRow } from "@/lib/timeline/types";
+
+function EarlierLinesHeading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="-mb-1.5 pt-3">
+      <LabeledGroup label={t("timeline.earlierLines")} />
+    </View>
+  );
+}
 
 /** Compared deeply, because every fix reloads the day and changes only its last rows. */
 const TimelineRowView = memo(function TimelineRowView({ row }: { row: TimelineRow }): ReactElement {
@@ -29,6 +40,8 @@ const TimelineRowView = memo(function TimelineRowView({ row }: { row: TimelineRo
       return <PauseRow row={row} />;
     case "continuation":
       return <ContinuationRow row={row} />;
+    case "earlierLinesHeading":
+      return <EarlierLinesHeading />;
     case "livePosition":
       return <LivePositionRow row={row} />;
   }

@@ -62,7 +62,8 @@ export function useTextStyle(
     lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
     color: palette[color],
     writingDirection: direction,
-    textAlign: isCentered ? "center" : undefined,
+    // On both platforms, "left" is the start of the layout direction.
+    textAlign: isCentered ? "center" : "left",
     fontVariant: isNumeric ? ["tabular-nums"] : undefined,
   };
 }

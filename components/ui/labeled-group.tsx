@@ -8,7 +8,7 @@ export function LabeledGroup({
   children,
 }: {
   label: string;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactElement {
   return (
     <View className="gap-1.5 pt-1">

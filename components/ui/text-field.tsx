@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 
 import { AppText, useTextStyle } from "@/components/ui/app-text";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { FieldError } from "@/components/ui/field-error";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { useAppearance } from "@/hooks/use-appearance";
 
@@ -46,10 +47,7 @@ export function TextField({
           textAlignVertical={multiline ? "top" : "center"}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className={mergeClassNames(
-            "px-3.5 py-3 outline-none",
-            multiline ? "min-h-20" : "min-h-12",
-          )}
+          className={mergeClassNames("px-3.5 py-3", multiline ? "min-h-20" : "min-h-12")}
           // Unlike Text, an input aligns physically. iOS misplaces a single line that has a line height.
           style={[
             textStyle,
@@ -68,17 +66,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {errorMessage && (
-        <AppText
-          role="alert"
-          variant="secondary"
-          weight="semibold"
-          color="dangerText"
-          className="px-1"
-        >
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage && <FieldError message={errorMessage} />}
     </LabeledGroup>
   );
 }

@@ -33,6 +33,15 @@ body > div[style*="safe-area-inset"] {
   scrollbar-width: none;
 }
 
+/* As on a phone: the left alignment of text mirrors, and a field has no focus ring. */
+.phone :not(input, textarea)[style*="text-align: left"] {
+  text-align: start !important;
+}
+
+.phone :is(input, textarea) {
+  outline: none;
+}
+
 .background-cover {
   position: absolute;
   inset: 0;

@@ -23,6 +23,7 @@ export const SCENARIOS = [
   },
   { name: "today-empty-past-day", options: { history: "empty" }, prepare: openTuesday },
   { name: "today-waiting-for-fix", options: { history: "empty" }, prepare: startLine },
+  { name: "today-second-line", prepare: startLine },
   { name: "today-recording", options: RECORDING_OPTIONS, prepare: recordMorning },
   {
     name: "today-at-station",

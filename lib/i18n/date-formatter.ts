@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { convertDigits } from "@/lib/i18n/digits";
 import type { Settings } from "@/lib/settings/settings-schema";
 
 const DATE_STYLES = {
@@ -38,7 +39,7 @@ export interface DateFormatter {
 
 export function createDateFormatter(
   locale: string,
-  clock: Settings["clock"],
+  { language, clock }: Pick<Settings, "language" | "clock">,
   t: TFunction,
 ): DateFormatter {
   const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
@@ -49,7 +50,8 @@ export function createDateFormatter(
       formatCache.get(options) ??
       new Intl.DateTimeFormat(locale, { ...options, calendar: "gregory" });
     formatCache.set(options, format);
-    return format.format(timeMs);
+    // On iOS, Hermes ignores the numbering system of a date format.
+    return convertDigits(format.format(timeMs), language);
   }
 
   const formatDate: DateFormatter["formatDate"] = (timeMs, style) =>

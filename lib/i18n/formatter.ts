@@ -22,7 +22,7 @@ export function createFormatterSelector(i18n: I18n): (state: RootState) => Forma
       const locale = buildIntlLocale(language, deviceLocale.regionCode);
       const t = i18n.getFixedT(language);
       return {
-        ...createDateFormatter(locale, clock, t),
+        ...createDateFormatter(locale, { language, clock }, t),
         ...createQuantityFormatter(locale, units, t),
       };
     },

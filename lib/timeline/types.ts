@@ -64,7 +64,13 @@ export interface RowLayout {
   isLastInLine: boolean;
 }
 
-export type TimelineRow = TimelineItem & RowLayout;
+/** Separates the active line, which comes first, from the day's ended lines. */
+interface EarlierLinesHeading {
+  kind: "earlierLinesHeading";
+  key: string;
+}
+
+export type TimelineRow = (TimelineItem & RowLayout) | EarlierLinesHeading;
 
 export interface DayTimeline {
   rows: TimelineRow[];

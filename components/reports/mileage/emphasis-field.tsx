@@ -60,7 +60,7 @@ export function EmphasisTextField({
             onBlur?.(event);
           }}
           className={mergeClassNames(
-            "absolute inset-0 rounded-xl border-2 border-emphasisControl bg-emphasisControl p-0 outline-none",
+            "absolute inset-0 rounded-xl border-2 border-emphasisControl bg-emphasisControl p-0",
             isFocused && "border-onEmphasisBrand",
             isInvalid && "border-onEmphasisWarning",
           )}

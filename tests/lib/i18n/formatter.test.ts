@@ -1,4 +1,5 @@
 import { createI18n } from "@/lib/i18n/create-i18n";
+import { createDateFormatter } from "@/lib/i18n/date-formatter";
 import { createFormatterSelector } from "@/lib/i18n/formatter";
 import { detectScript } from "@/lib/i18n/script-detection";
 import { MINUTE_MS } from "@/lib/time/durations";
@@ -69,3 +70,9 @@ test.each([
     expect(detectScript(text, preferredScript)).toBe(expected);
   },
 );
+
+test("a date uses the language's digits when the engine formats it with others", () => {
+  const { formatDate } = createDateFormatter("ar-u-nu-arab", { language: "ar", clock: "h24" });
+
+  expect(formatDate(AFTER_MIDNIGHT_MS, "year")).toBe("2027");
+});

@@ -108,6 +108,19 @@ describe("an active line", () => {
     expect(await listRowKinds(fixture, TODAY)).toEqual(["lineStart", "trip", "stay"]);
   });
 
+  test("comes before the day's ended lines", async () => {
+    const fixture = await createRecordingFixture();
+
+    await fixture.storeLine("2027-01-08T07:00", stayFor(10));
+
+    expect(await listRowKinds(fixture, TODAY)).toEqual([
+      "lineStart",
+      "livePosition",
+      "earlierLinesHeading",
+      "stay",
+    ]);
+  });
+
   test("shows a pause between two endpoints", async () => {
     const fixture = await createRecordingFixture();
     await fixture.playLegs(travelTo("bike", 1000));

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { isolateText } from "@/lib/i18n/text";
 import type { ImportError } from "@/lib/import/import-error";
 import { MAX_FILE_SIZE_GB } from "@/lib/import/limits";
@@ -41,19 +41,10 @@ export function ImportErrorSheet({
           </AppText>
         </View>
       </Card>
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t("common.close")}
-          onPress={onClose}
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-        <Button
-          label={t("import.chooseAgain")}
-          onPress={onChooseFile}
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-      </ButtonRow>
+      <SheetActions
+        secondary={{ label: t("common.close"), onPress: onClose }}
+        primary={{ label: t("import.chooseAgain"), onPress: onChooseFile }}
+      />
     </Sheet>
   );
 }

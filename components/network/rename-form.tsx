@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
-import { TextField } from "@/components/ui/text-field";
+import { PlaceNameField } from "@/components/place/place-name-field";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
 import { useHistoryEdits } from "@/hooks/use-history-edits";
-import { MAX_PLACE_NAME_LENGTH, type Place } from "@/lib/domain/types";
+import { type Place } from "@/lib/domain/types";
 
 interface RenameFormProps {
   place: Place;
@@ -56,29 +56,19 @@ export function RenameForm({
 
   return (
     <>
-      <TextField
-        label={t("place.name")}
-        placeholder={t("place.unnamed")}
-        maxLength={MAX_PLACE_NAME_LENGTH}
-        returnKeyType="done"
+      <PlaceNameField
         value={text}
         errorMessage={errorMessage}
         onChangeText={changeText}
         onSubmitEditing={saveAndFinish}
       />
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={offersDiscard ? t("common.discard") : t("network.openPlace")}
-          onPress={offersDiscard ? onFinish : saveAndOpenPlace}
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-        <Button
-          label={t("common.save")}
-          onPress={saveAndFinish}
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-      </ButtonRow>
+      <SheetActions
+        secondary={{
+          label: offersDiscard ? t("common.discard") : t("network.openPlace"),
+          onPress: offersDiscard ? onFinish : saveAndOpenPlace,
+        }}
+        primary={{ label: t("common.save"), onPress: saveAndFinish }}
+      />
     </>
   );
 }

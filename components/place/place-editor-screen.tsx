@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { PlaceFields } from "@/components/place/place-fields";
 import { AppText } from "@/components/ui/app-text";
-import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
 import { navigateBack, ScrollContent, StackScreen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
 import { useHistoryEdits } from "@/hooks/use-history-edits";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
@@ -67,19 +67,10 @@ export function PlaceEditorScreen({
       {guard.isLeaveRequested && (
         <Sheet title={t("place.unsaved.title")} onClose={guard.cancelLeave}>
           <AppText color="textSecondary">{t("place.unsaved.body")}</AppText>
-          <ButtonRow>
-            <Button
-              variant="outlined"
-              label={t("common.discard")}
-              onPress={guard.confirmLeave}
-              className={ROW_BUTTON_CLASS_NAME}
-            />
-            <Button
-              label={t("common.save")}
-              onPress={saveAndLeave}
-              className={ROW_BUTTON_CLASS_NAME}
-            />
-          </ButtonRow>
+          <SheetActions
+            secondary={{ label: t("common.discard"), onPress: guard.confirmLeave }}
+            primary={{ label: t("common.save"), onPress: saveAndLeave }}
+          />
         </Sheet>
       )}
     </StackScreen>

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PlaceNameField } from "@/components/place/place-name-field";
 import { RadiusCard } from "@/components/place/radius-card";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { TextField } from "@/components/ui/text-field";
 import { CATEGORY_ICONS } from "@/constants/icons";
 import {
   type Coordinate,
-  MAX_PLACE_NAME_LENGTH,
   type Place,
   PLACE_CATEGORIES,
   type PlaceCategory,
@@ -36,11 +35,7 @@ export function PlaceFields({
 
   return (
     <>
-      <TextField
-        label={t("place.name")}
-        placeholder={t("place.unnamed")}
-        maxLength={MAX_PLACE_NAME_LENGTH}
-        returnKeyType="done"
+      <PlaceNameField
         value={draft.name ?? ""}
         errorMessage={nameError}
         onChangeText={(name) => onChange({ name })}

@@ -3,14 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import {
-  Button,
-  ButtonRow,
-  type LabeledAction,
-  ROW_BUTTON_CLASS_NAME,
-} from "@/components/ui/button";
+import { Button, type LabeledAction } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useAppSelector, useRuntime } from "@/hooks/use-runtime";
 import type { StartObstacle } from "@/lib/recording/start-flow";
 
@@ -55,7 +51,7 @@ export function StartObstacleSheet(): ReactElement | null {
             <AppText className="flex-1">{t(textKey)}</AppText>
           </View>
         ))}
-      <View className="gap-2 pt-2">
+      <View className="gap-1 pt-1">
         {obstacle === "denied" && (
           <Button
             variant="outlined"
@@ -63,15 +59,10 @@ export function StartObstacleSheet(): ReactElement | null {
             onPress={startFlow.requestPermissionAndStart}
           />
         )}
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label={t("common.notNow")}
-            onPress={startFlow.cancelStart}
-            className={ROW_BUTTON_CLASS_NAME}
-          />
-          <Button {...resolutions[obstacle]} className={ROW_BUTTON_CLASS_NAME} />
-        </ButtonRow>
+        <SheetActions
+          secondary={{ label: t("common.notNow"), onPress: startFlow.cancelStart }}
+          primary={resolutions[obstacle]}
+        />
       </View>
     </Sheet>
   );

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { TimePicker } from "@/components/reminders/time-picker";
 import { WeekdayPicker } from "@/components/reminders/weekday-picker";
-import { Button, ButtonRow, ROW_BUTTON_CLASS_NAME } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetActions } from "@/components/ui/sheet-actions";
 import { useReminderEdits } from "@/hooks/use-reminder-edits";
 import { parseTimeOfDay, serializeTimeOfDay } from "@/lib/reminders/time-of-day";
 import type { Reminder } from "@/lib/settings/settings-schema";
@@ -37,22 +37,18 @@ function ReminderForm({ reminder, onClose }: ReminderSheetProps): ReactElement {
         <WeekdayPicker days={days} onChange={setDays} />
         {days.length === 0 && <FieldError message={t("reminders.dayRequired")} />}
       </LabeledGroup>
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t(reminder ? "reminders.remove" : "common.cancel")}
-          onPress={reminder ? () => closeIfSaved(removeReminder(reminder)) : onClose}
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-        <Button
-          label={t("common.save")}
-          isDisabled={days.length === 0}
-          onPress={() =>
-            closeIfSaved(saveReminder(reminder, { time: serializeTimeOfDay(timeOfDay), days }))
-          }
-          className={ROW_BUTTON_CLASS_NAME}
-        />
-      </ButtonRow>
+      <SheetActions
+        secondary={{
+          label: t(reminder ? "reminders.remove" : "common.cancel"),
+          onPress: reminder ? () => closeIfSaved(removeReminder(reminder)) : onClose,
+        }}
+        primary={{
+          label: t("common.save"),
+          isDisabled: days.length === 0,
+          onPress: () =>
+            closeIfSaved(saveReminder(reminder, { time: serializeTimeOfDay(timeOfDay), days })),
+        }}
+      />
     </>
   );
 }

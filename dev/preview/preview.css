@@ -34,7 +34,7 @@ body > div[style*="safe-area-inset"] {
 }
 
 /* As on a phone: the left alignment of text mirrors, and a field has no focus ring. */
-.phone :not(input, textarea)[style*="text-align: left"] {
+.phone :not(input, textarea, [data-testid="map-label"])[style*="text-align: left"] {
   text-align: start !important;
 }
 

@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 
 import { createSystemClock } from "@/lib/device/system-clock";
 
-jest.useFakeTimers();
+beforeEach(() => void jest.useFakeTimers());
 
 test.each([
   { status: "active", expectedTickCount: 3 },

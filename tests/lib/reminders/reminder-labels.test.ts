@@ -9,7 +9,12 @@ function describeInEnglish(
 ) {
   const { t } = createI18n("en");
   const weekDaysMs = listWeekDayKeys(dayKey, firstWeekday).map(getDayStartMs);
-  return describeReminder(reminder, weekDaysMs, createDateFormatter("en-US", clock, t), t);
+  return describeReminder(
+    reminder,
+    weekDaysMs,
+    createDateFormatter("en-US", { language: "en", clock }, t),
+    t,
+  );
 }
 
 test.each([

@@ -40,6 +40,10 @@ const MISSING_IN_HERMES = [
 
 const RESTRICTED_SYNTAX = [
   {
+    selector: "ImportDeclaration[source.value='date-fns'][importKind='value']",
+    message: "Metro bundles and evaluates the whole index; import from date-fns/<function>.",
+  },
+  {
     selector:
       "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
     message: "Hermes lacks iterator helpers; spread the iterator into an array.",

@@ -1,4 +1,6 @@
-import { addMonths, min, startOfMonth } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { min } from "date-fns/min";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

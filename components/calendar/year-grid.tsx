@@ -1,4 +1,7 @@
-import { eachMonthOfInterval, endOfYear, isSameMonth, startOfYear } from "date-fns";
+import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
+import { endOfYear } from "date-fns/endOfYear";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { startOfYear } from "date-fns/startOfYear";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { PlaceFields } from "@/components/place/place-fields";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 import { navigateBack, ScrollContent, StackScreen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { SheetActions } from "@/components/ui/sheet-actions";

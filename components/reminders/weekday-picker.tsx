@@ -1,4 +1,4 @@
-import { getDay } from "date-fns";
+import { getDay } from "date-fns/getDay";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 

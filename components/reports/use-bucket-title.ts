@@ -1,4 +1,4 @@
-import { isSameYear } from "date-fns";
+import { isSameYear } from "date-fns/isSameYear";
 
 import { useFormatter } from "@/hooks/use-formatter";
 import { useAppSelector } from "@/hooks/use-runtime";

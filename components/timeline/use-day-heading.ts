@@ -1,4 +1,4 @@
-import { isSameYear } from "date-fns";
+import { isSameYear } from "date-fns/isSameYear";
 import { useTranslation } from "react-i18next";
 
 import { useDayTimelineQuery } from "@/hooks/queries/timeline-queries";

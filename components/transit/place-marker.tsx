@@ -5,9 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { CATEGORY_ICONS } from "@/constants/icons";
 import type { PlaceCategory } from "@/lib/domain/types";
 
-export const PLACE_MARKER_SIZE = 32;
-
-/** A ring, or for Home and Work a filled disc with its icon, centered in a `PLACE_MARKER_SIZE` square. */
+/** A ring, or for Home and Work a filled disc with its icon, centered in a 32 dp square. */
 export function PlaceMarker({ category }: { category: PlaceCategory }): ReactElement {
   if (category === "other") {
     return (

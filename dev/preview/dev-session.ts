@@ -3,7 +3,7 @@ import { launchRuntime, type RuntimeLoader } from "@/lib/runtime/runtime-loader"
 import { createDefaultSettings, type Settings } from "@/lib/settings/settings-schema";
 import { readStoredSettings, writeStoredSettings } from "@/lib/settings/settings-storage";
 import { changeSettings } from "@/lib/store/settings-slice";
-import { set } from "date-fns";
+import { set } from "date-fns/set";
 import { Asset } from "expo-asset";
 import initSqlJs from "sql.js";
 import sqlWasmAsset from "sql.js/dist/sql-wasm-browser.wasm";

@@ -4,7 +4,7 @@ import { LANGUAGE_PROFILES } from "@/lib/i18n/languages";
 import type { RuntimeLoader } from "@/lib/runtime/runtime-loader";
 import type { Settings } from "@/lib/settings/settings-schema";
 import { observeStore } from "@/lib/store/observe-store";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { memo, type ReactElement, useEffect, useState } from "react";
 import { useColorScheme, View } from "react-native";
 

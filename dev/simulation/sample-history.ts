@@ -2,7 +2,9 @@ import type { Database } from "@/lib/database/database";
 import { savePlace } from "@/lib/database/place-repository";
 import type { RawFix } from "@/lib/domain/types";
 import { createLineWriter } from "@/lib/recording/line-writer";
-import { addMinutes, startOfDay, subDays } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 
 import { generateFixes, type Itinerary } from "@/dev/simulation/itinerary";
 import { createRandomSource, type RandomSource } from "@/dev/simulation/random";

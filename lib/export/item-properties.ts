@@ -1,4 +1,4 @@
-import { formatISO } from "date-fns";
+import { formatISO } from "date-fns/formatISO";
 
 import type { Coordinate, Place } from "@/lib/domain/types";
 import type { ExportItem } from "@/lib/export/types";

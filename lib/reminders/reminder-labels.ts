@@ -1,4 +1,6 @@
-import { getDay, set, startOfYear } from "date-fns";
+import { getDay } from "date-fns/getDay";
+import { set } from "date-fns/set";
+import { startOfYear } from "date-fns/startOfYear";
 import type { TFunction } from "i18next";
 
 import type { Formatter } from "@/lib/i18n/formatter";

@@ -1,14 +1,11 @@
 /** A bucket is one local day, week, month or year of a report's time range. */
-import {
-  type Day,
-  differenceInCalendarDays,
-  eachDayOfInterval,
-  eachMonthOfInterval,
-  eachWeekOfInterval,
-  eachYearOfInterval,
-  type Interval,
-  startOfDay,
-} from "date-fns";
+import type { Day, Interval } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
+import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
+import { eachYearOfInterval } from "date-fns/eachYearOfInterval";
+import { startOfDay } from "date-fns/startOfDay";
 
 import type { TimeRange } from "@/lib/domain/types";
 

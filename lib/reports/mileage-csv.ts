@@ -1,4 +1,4 @@
-import { lightFormat } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
 import type { TFunction } from "i18next";
 
 import type { Database } from "@/lib/database/database";

@@ -1,13 +1,11 @@
-import {
-  addDays,
-  addWeeks,
-  type Day,
-  formatISO,
-  isSameMonth,
-  parseISO,
-  startOfMonth,
-  startOfWeek,
-} from "date-fns";
+import type { Day } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addWeeks } from "date-fns/addWeeks";
+import { formatISO } from "date-fns/formatISO";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { startOfWeek } from "date-fns/startOfWeek";
 
 import type { TimeRange } from "@/lib/domain/types";
 

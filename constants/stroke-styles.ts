@@ -4,7 +4,7 @@ import type { Mode } from "@/lib/domain/types";
 /** `gap` is the stroke of a pause or a hidden item. */
 export type StrokeKind = Mode | "gap";
 
-export interface StrokeStyle {
+interface StrokeStyle {
   color: ColorToken;
   width: number;
   /** A dash of almost no length with a round cap is a dot. */

@@ -3,7 +3,7 @@ import { createContext, useContext } from "react";
 import { type Palette, type PaletteName, PALETTES } from "@/constants/palettes";
 import { LANGUAGE_PROFILES, type LanguageProfile } from "@/lib/i18n/languages";
 
-export interface Appearance extends LanguageProfile {
+interface Appearance extends LanguageProfile {
   paletteName: PaletteName;
   palette: Palette;
 }

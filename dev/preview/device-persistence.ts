@@ -6,7 +6,7 @@ const STORAGE_KEY = "metromio-dev-device";
 const SAVE_INTERVAL_MS = 1000;
 
 /** A saved phone, or the history that a new one begins with. */
-export type SavedDevice = DeviceSnapshot | "sample" | "empty";
+type SavedDevice = DeviceSnapshot | "sample" | "empty";
 
 let saveTimer: ReturnType<typeof setInterval> | undefined;
 

@@ -9,7 +9,7 @@ import type { Stay, TimeRange } from "@/lib/domain/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
 export type StayEdits = Pick<Stay, "note" | "hidden">;
-export type DetectedStay = Omit<Stay, keyof StayEdits>;
+type DetectedStay = Omit<Stay, keyof StayEdits>;
 
 export const STAY_OVERLAP_CONDITION = buildOverlapCondition("stays", "arrivedAt", "leftAt");
 

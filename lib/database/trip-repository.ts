@@ -10,7 +10,7 @@ import type { SqlDatabase } from "@/lib/services/sql-database";
 
 export type TripEdits = Pick<Trip, "modeUser" | "note" | "hidden" | "purpose">;
 export type DetectedTrip = Omit<Trip, keyof TripEdits>;
-export type TripDistance = Pick<ResolvedTrip, "startAt" | "mode" | "distanceM">;
+type TripDistance = Pick<ResolvedTrip, "startAt" | "mode" | "distanceM">;
 
 export const TRIP_OVERLAP_CONDITION = buildOverlapCondition("trips", "startAt", "endAt");
 

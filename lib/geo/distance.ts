@@ -7,7 +7,7 @@ export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 export const METERS_PER_UNIT = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 } as const;
 export const SHORT_UNITS = { km: "m", mi: "ft" } as const;
 
-export interface PlanarOffset {
+interface PlanarOffset {
   eastM: number;
   northM: number;
 }

@@ -57,7 +57,7 @@ export function simplifyRoute(route: readonly Coordinate[]): Coordinate[] {
   return (simplify(points, toleranceM) as typeof points).map((point) => point.coordinate);
 }
 
-export interface FittedRoute {
+interface FittedRoute {
   points: Point[];
   metersPerPixel: number;
 }

@@ -1,7 +1,7 @@
 import { METERS_PER_UNIT, SHORT_UNITS } from "@/lib/geo/distance";
 import type { Settings } from "@/lib/settings/settings-schema";
 
-export interface ScaleLength {
+interface ScaleLength {
   value: number;
   unit: keyof typeof METERS_PER_UNIT;
   lengthM: number;

@@ -25,7 +25,7 @@ export interface AutoStopInput {
 }
 
 /** Returns the earliest auto-stop that `input` triggers, or null. Call it for each batch of one line. */
-export type AutoStopDetector = (input: AutoStopInput) => AutoStop | null;
+type AutoStopDetector = (input: AutoStopInput) => AutoStop | null;
 
 export function createAutoStopDetector(lineStartedAt: number): AutoStopDetector {
   let absence: { startMs: number; fixCount: number } | null = null;

@@ -20,7 +20,7 @@ import type { LocationRequest, SamplingRate } from "@/lib/services/location-prov
 import type { NotificationAction, RecordingCommand } from "@/lib/services/notification-service";
 import type { HistoryChange } from "@/lib/store/history-api";
 
-export interface RecorderDependencies {
+interface RecorderDependencies {
   database: Database;
   services: Pick<DeviceServices, "batteryMonitor" | "clock" | "locationProvider">;
   getAutoStopRules(): AutoStopRules;

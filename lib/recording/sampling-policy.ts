@@ -14,7 +14,7 @@ const INTERVAL_TOLERANCE_MS = SECOND_MS / 2;
 const SIGNAL_TIMEOUT_MS = 2.5 * STATIONARY_INTERVAL_MS;
 
 /** What the sampling policy remembers of the current span's fixes. */
-export interface SamplingState {
+interface SamplingState {
   lastFix: RawFix | null;
   lastSampledFix: RawFix | null;
   /** The fix from which displacement is measured. */

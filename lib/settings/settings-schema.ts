@@ -3,8 +3,8 @@ import { z } from "zod";
 import { LANGUAGE_CODES, matchLanguage } from "@/lib/i18n/languages";
 import type { DeviceLocale } from "@/lib/services/system-settings";
 
-export const MIN_AUTO_STOP_BATTERY_PERCENT = 5;
-export const MAX_AUTO_STOP_BATTERY_PERCENT = 50;
+const MIN_AUTO_STOP_BATTERY_PERCENT = 5;
+const MAX_AUTO_STOP_BATTERY_PERCENT = 50;
 export const MAX_MILEAGE_RATE = 100;
 export const MAX_CURRENCY_LABEL_LENGTH = 8;
 /** iOS keeps 64 pending notifications, and a reminder takes up to seven. */

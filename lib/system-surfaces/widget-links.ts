@@ -10,7 +10,7 @@ const STORAGE_KEY = "widgetToken";
  * An iOS widget can open its app only through a URL, and so can every other app. The URL therefore
  * carries a secret token that is valid once. Its path is Today, where a rejected link also leads.
  */
-export interface WidgetLinks {
+interface WidgetLinks {
   buildUrl(command: SurfaceCommand): Promise<string>;
   /** Resolves to the command of `url` and replaces the token, or to null if `url` is not current. */
   redeemUrl(url: string): Promise<SurfaceCommand | null>;

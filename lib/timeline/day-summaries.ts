@@ -10,7 +10,7 @@ export interface ModeDistance {
 }
 
 /** The distance per mode, longest first, for each day that has a line. */
-export type DaySummaries = Partial<Record<DayKey, ModeDistance[]>>;
+type DaySummaries = Partial<Record<DayKey, ModeDistance[]>>;
 
 export function sumDistancesByMode(trips: readonly ModeDistance[]): ModeDistance[] {
   const distancesM = new Map<Mode, number>();

@@ -5,7 +5,7 @@ import { isolateText } from "@/lib/i18n/text";
 
 type NamedPlace = Pick<Place, "name" | "category">;
 
-export interface TripEndpoints {
+interface TripEndpoints {
   trip: Pick<ResolvedTrip, "fromStayId" | "toStayId">;
   origin: NamedPlace | null;
   destination: NamedPlace | null;

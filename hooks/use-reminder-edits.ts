@@ -5,7 +5,7 @@ import { useSaveReporter } from "@/hooks/use-save-reporter";
 import { useToast } from "@/hooks/use-toast";
 import { logError } from "@/lib/logging/log-error";
 import type { Reminder } from "@/lib/settings/settings-schema";
-import { replaceReminder, requestNotificationPermission } from "@/lib/store/reminders-slice";
+import { replaceReminder, requestReminderPermission } from "@/lib/store/reminders-slice";
 
 /** Each edit reports a failure to the user and resolves to whether it was saved. */
 interface ReminderEdits {
@@ -26,7 +26,7 @@ export function useReminderEdits(): ReminderEdits {
     async saveReminder(previous, next) {
       const isSaved = await reportSave(dispatch(replaceReminder(previous, next)));
       if (isSaved && permission !== "granted")
-        dispatch(requestNotificationPermission()).catch(logError);
+        dispatch(requestReminderPermission()).catch(logError);
       return isSaved;
     },
     async removeReminder(reminder) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/banner";
 import { useAppDispatch, useAppSelector, useRuntime } from "@/hooks/use-runtime";
-import { requestNotificationPermission } from "@/lib/store/reminders-slice";
+import { requestReminderPermission } from "@/lib/store/reminders-slice";
 
 export function NotificationsOffBanner({
   hasReminders,
@@ -19,7 +19,7 @@ export function NotificationsOffBanner({
   // iOS lists notifications in an app's settings only after its first prompt.
   const action =
     permission === "undetermined"
-      ? { label: t("recording.turnOn"), onPress: () => dispatch(requestNotificationPermission()) }
+      ? { label: t("recording.turnOn"), onPress: () => dispatch(requestReminderPermission()) }
       : { label: t("common.openSettings"), onPress: openAppSettings };
   return (
     <Banner

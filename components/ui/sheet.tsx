@@ -49,7 +49,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
         style={{ paddingBottom: insets.bottom }}
       >
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} className="gap-3 px-4 pb-3 pt-2.5">
+          <View collapsable={false} className="gap-3 px-4 pb-1 pt-2.5">
             <View className="h-1 w-10 self-center rounded-full bg-outline" />
             {title && (
               <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
@@ -61,7 +61,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerClassName="gap-3 px-4 pb-4"
+          contentContainerClassName="gap-3 px-4 pb-4 pt-2"
         >
           {children}
         </ScrollView>

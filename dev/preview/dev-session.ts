@@ -1,6 +1,6 @@
 import { openDatabase } from "@/lib/database/database";
 import { launchRuntime, type RuntimeLoader } from "@/lib/runtime/runtime-loader";
-import { createDefaultSettings, type Settings } from "@/lib/settings/settings-schema";
+import { buildInitialSettings, type Settings } from "@/lib/settings/settings-schema";
 import { readStoredSettings, writeStoredSettings } from "@/lib/settings/settings-storage";
 import { changeSettings } from "@/lib/store/settings-slice";
 import { set } from "date-fns/set";
@@ -57,7 +57,7 @@ async function applyOptions(device: FakeDevice, options: UrlOptions): Promise<vo
 
   const settings = await readStoredSettings(
     device.keyValueStore,
-    createDefaultSettings(device.systemSettings.getLocale()),
+    buildInitialSettings(device.systemSettings.getLocale()),
   );
   const { language = settings.language, theme = settings.theme } = options;
   await writeStoredSettings(device.keyValueStore, {

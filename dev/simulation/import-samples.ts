@@ -12,9 +12,9 @@ const CITY_RADIUS_M = 8000;
 const TRIP_MINUTES = 24;
 /** Hours after a day's first departure. The last trip leads home. */
 const DEPARTURE_HOURS = [0, 4, 5.5, 9, 10, 11, 12, 13];
-const ACTIVITY_TYPES = ["CYCLING", "IN_BUS", "IN_SUBWAY", "IN_PASSENGER_VEHICLE"];
+const SAMPLE_ACTIVITY_TYPES = ["CYCLING", "IN_BUS", "IN_SUBWAY", "IN_PASSENGER_VEHICLE"];
 
-function formatTime(timeMs: number): string {
+function formatTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
@@ -23,11 +23,11 @@ function formatLatLng({ lat, lon }: Coordinate): string {
 }
 
 function formatSegmentTimes({ startMs, endMs }: TimeRange): object {
-  return { startTime: formatTime(startMs), endTime: formatTime(endMs) };
+  return { startTime: formatTimestamp(startMs), endTime: formatTimestamp(endMs) };
 }
 
 export function formatGpxPoint({ t, lat, lon, altitudeM, accuracyM }: RawFix): string {
-  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${altitudeM}</ele><time>${formatTime(t)}</time><extensions><accuracy>${accuracyM}</accuracy></extensions></trkpt>\n`;
+  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${altitudeM}</ele><time>${formatTimestamp(t)}</time><extensions><accuracy>${accuracyM}</accuracy></extensions></trkpt>\n`;
 }
 
 /** Each track is a list of segments. */
@@ -82,7 +82,7 @@ export function buildAndroidPath(range: TimeRange, from: Coordinate, to: Coordin
   const minuteCount = (range.endMs - range.startMs) / MINUTE_MS;
   const timelinePath = Array.from({ length: minuteCount + 1 }, (_, minute) => ({
     point: formatLatLng(interpolateCoordinate(from, to, minute / minuteCount)),
-    time: formatTime(range.startMs + minute * MINUTE_MS),
+    time: formatTimestamp(range.startMs + minute * MINUTE_MS),
   }));
   return { ...formatSegmentTimes(range), timelinePath };
 }
@@ -114,7 +114,7 @@ export function* generateAndroidDays(firstDepartureMs: number): Generator<object
         startMs: trip.endMs,
         endMs: dayMs + (DEPARTURE_HOURS[index + 1] ?? 24) * HOUR_MS,
       };
-      const type = ACTIVITY_TYPES[index % ACTIVITY_TYPES.length];
+      const type = SAMPLE_ACTIVITY_TYPES[index % SAMPLE_ACTIVITY_TYPES.length];
       segments.push(
         buildAndroidPath(trip, from, to),
         buildAndroidActivity(trip, from, to, type, computeDistanceM(from, to)),

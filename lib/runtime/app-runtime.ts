@@ -12,7 +12,7 @@ import { connectReminders } from "@/lib/reminders/connect-reminders";
 import { connectRecorder } from "@/lib/runtime/connect-recorder";
 import { readDeviceState, watchDeviceState } from "@/lib/runtime/device-state";
 import type { DeviceServices } from "@/lib/services/device-services";
-import { createDefaultSettings } from "@/lib/settings/settings-schema";
+import { buildInitialSettings } from "@/lib/settings/settings-schema";
 import { readStoredSettings } from "@/lib/settings/settings-storage";
 import { type AppStore, createStore, type RootState } from "@/lib/store/create-store";
 import { observeStore } from "@/lib/store/observe-store";
@@ -52,7 +52,7 @@ async function createRuntimeCore(services: DeviceServices): Promise<RuntimeCore>
   ]);
   const settings = await readStoredSettings(
     services.keyValueStore,
-    createDefaultSettings(device.locale),
+    buildInitialSettings(device.locale),
   );
   const store = createStore({ database, services }, settings, device);
   const i18n = createI18n(settings.language);

@@ -14,7 +14,9 @@ const MAX_ROAD_GAP_M = 2000;
 export function guessMode(profile: SpeedProfile): Mode {
   const mode = GROUND_MODES.find((name) => isPercentileBelow(profile, MEDIAN, name)) ?? "plane";
   const isTrain =
-    mode === "vehicle" && !isPercentileBelow(profile, P90, "motorway") && isSteady(profile.ride);
+    mode === "vehicle" &&
+    !isPercentileBelow(profile, P90, "motorway") &&
+    isSteady(profile.steadiness);
   return isTrain ? "train" : mode;
 }
 

@@ -1,8 +1,8 @@
 import type { RawFix } from "@/lib/domain/types";
 import {
-  addRideSample,
-  EMPTY_RIDE_STATISTICS,
-  type RideStatistics,
+  addSteadinessSample,
+  EMPTY_STEADINESS_STATISTICS,
+  type SteadinessStatistics,
 } from "@/lib/segmentation/steadiness";
 import { measureStep } from "@/lib/segmentation/steps";
 import {
@@ -13,7 +13,7 @@ import {
 
 const BIN_LIMITS_MPS = [...Object.values(SPEED_LIMITS_MPS), Infinity];
 
-/** Statistics of a trip's speed samples. Only `ride` reads the samples without movement. */
+/** Statistics of a trip's speed samples. Only `steadiness` reads the samples without movement. */
 export interface SpeedProfile {
   movingS: number;
   distanceM: number;
@@ -25,7 +25,7 @@ export interface SpeedProfile {
   lastSpeedMps: number;
   secondLastSpeedMps: number;
   maxSustainedSpeedMps: number;
-  ride: RideStatistics;
+  steadiness: SteadinessStatistics;
 }
 
 export const EMPTY_SPEED_PROFILE: SpeedProfile = {
@@ -38,14 +38,14 @@ export const EMPTY_SPEED_PROFILE: SpeedProfile = {
   lastSpeedMps: 0,
   secondLastSpeedMps: 0,
   maxSustainedSpeedMps: 0,
-  ride: EMPTY_RIDE_STATISTICS,
+  steadiness: EMPTY_STEADINESS_STATISTICS,
 };
 
 export function addSpeedSample(profile: SpeedProfile, from: RawFix, to: RawFix): SpeedProfile {
   const step = measureStep(from, to);
   const { distanceM, durationS, speedMps } = step;
-  const ride = addRideSample(profile.ride, step);
-  if (speedMps < MIN_MOVING_SPEED_MPS) return { ...profile, ride };
+  const steadiness = addSteadinessSample(profile.steadiness, step);
+  if (speedMps < MIN_MOVING_SPEED_MPS) return { ...profile, steadiness };
 
   const isGap = durationS >= MIN_SIGNAL_GAP_S;
   const binDistancesM = profile.binDistancesM.slice();
@@ -64,7 +64,7 @@ export function addSpeedSample(profile: SpeedProfile, from: RawFix, to: RawFix):
     lastSpeedMps: speedMps,
     secondLastSpeedMps: profile.lastSpeedMps,
     maxSustainedSpeedMps: Math.max(profile.maxSustainedSpeedMps, sustainedSpeedMps),
-    ride,
+    steadiness,
   };
 }
 

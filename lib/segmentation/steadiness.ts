@@ -10,7 +10,7 @@ const MIN_FAST_RUN_COUNT = 3;
 const MAX_STATION_SPACING_M = 25_000;
 
 /** Describes the part of a trip that is not on foot. A run lasts from one standstill to the next. */
-export interface RideStatistics {
+export interface SteadinessStatistics {
   distanceM: number;
   /** Sums over the samples, each weighted by its distance. */
   speedSum: number;
@@ -21,7 +21,7 @@ export interface RideStatistics {
   runPeakSpeedMps: number;
 }
 
-export const EMPTY_RIDE_STATISTICS: RideStatistics = {
+export const EMPTY_STEADINESS_STATISTICS: SteadinessStatistics = {
   distanceM: 0,
   speedSum: 0,
   squaredSpeedSum: 0,
@@ -30,30 +30,33 @@ export const EMPTY_RIDE_STATISTICS: RideStatistics = {
   runPeakSpeedMps: 0,
 };
 
-export function addRideSample(ride: RideStatistics, { distanceM, speedMps }: Step): RideStatistics {
-  if (speedMps < SPEED_LIMITS_MPS.walk) return { ...ride, runPeakSpeedMps: 0 };
-  if (speedMps < SPEED_LIMITS_MPS.bike) return ride;
-  const startsRun = ride.runPeakSpeedMps === 0;
+export function addSteadinessSample(
+  steadiness: SteadinessStatistics,
+  { distanceM, speedMps }: Step,
+): SteadinessStatistics {
+  if (speedMps < SPEED_LIMITS_MPS.walk) return { ...steadiness, runPeakSpeedMps: 0 };
+  if (speedMps < SPEED_LIMITS_MPS.bike) return steadiness;
+  const startsRun = steadiness.runPeakSpeedMps === 0;
   const reachesLineSpeed =
-    ride.runPeakSpeedMps < MIN_LINE_SPEED_MPS && speedMps >= MIN_LINE_SPEED_MPS;
+    steadiness.runPeakSpeedMps < MIN_LINE_SPEED_MPS && speedMps >= MIN_LINE_SPEED_MPS;
   return {
-    distanceM: ride.distanceM + distanceM,
-    speedSum: ride.speedSum + distanceM * speedMps,
-    squaredSpeedSum: ride.squaredSpeedSum + distanceM * speedMps ** 2,
-    runCount: ride.runCount + (startsRun ? 1 : 0),
-    fastRunCount: ride.fastRunCount + (reachesLineSpeed ? 1 : 0),
-    runPeakSpeedMps: Math.max(ride.runPeakSpeedMps, speedMps),
+    distanceM: steadiness.distanceM + distanceM,
+    speedSum: steadiness.speedSum + distanceM * speedMps,
+    squaredSpeedSum: steadiness.squaredSpeedSum + distanceM * speedMps ** 2,
+    runCount: steadiness.runCount + (startsRun ? 1 : 0),
+    fastRunCount: steadiness.fastRunCount + (reachesLineSpeed ? 1 : 0),
+    runPeakSpeedMps: Math.max(steadiness.runPeakSpeedMps, speedMps),
   };
 }
 
-function holdsOneSpeed({ distanceM, speedSum, squaredSpeedSum }: RideStatistics): boolean {
+function holdsOneSpeed({ distanceM, speedSum, squaredSpeedSum }: SteadinessStatistics): boolean {
   const meanMps = speedSum / distanceM;
   const variance = squaredSpeedSum / distanceM - meanMps ** 2;
   return variance <= (MAX_CONSTANT_SPEED_VARIATION * meanMps) ** 2;
 }
 
 /** A car's standstills are in streets, whereas a train is back at line speed after each station. */
-function regainsLineSpeed({ distanceM, runCount, fastRunCount }: RideStatistics): boolean {
+function regainsLineSpeed({ distanceM, runCount, fastRunCount }: SteadinessStatistics): boolean {
   return (
     fastRunCount >= Math.max(MIN_FAST_RUN_COUNT, runCount / 2) &&
     distanceM / fastRunCount <= MAX_STATION_SPACING_M
@@ -61,6 +64,6 @@ function regainsLineSpeed({ distanceM, runCount, fastRunCount }: RideStatistics)
 }
 
 /** A ride is steady if it holds one speed, or leaves its line speed only to stop at stations. */
-export function isSteady(ride: RideStatistics): boolean {
-  return holdsOneSpeed(ride) || regainsLineSpeed(ride);
+export function isSteady(steadiness: SteadinessStatistics): boolean {
+  return holdsOneSpeed(steadiness) || regainsLineSpeed(steadiness);
 }

@@ -47,7 +47,7 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 
-export function createDefaultSettings(locale: DeviceLocale): Settings {
+export function buildInitialSettings(locale: DeviceLocale): Settings {
   const units = locale.usesMiles ? "mi" : "km";
   return {
     units,

@@ -32,7 +32,7 @@ export function refreshNotificationPermission(): AppThunk<Promise<void>> {
 }
 
 /** The system shows its prompt only while the permission is neither granted nor blocked. */
-export function requestNotificationPermission(): AppThunk<Promise<void>> {
+export function requestReminderPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     dispatch(permissionChanged(await services.notificationService.requestPermission()));
   };

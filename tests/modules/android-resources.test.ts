@@ -12,7 +12,7 @@ const FILE_PATHS = fs
   .readdirSync(SOURCE_DIRECTORY, { recursive: true })
   .filter((filePath) => /\.(kt|xml)$/.test(filePath));
 
-const readSource = (filePath) => fs.readFileSync(path.join(SOURCE_DIRECTORY, filePath), "utf8");
+const readModuleFile = (filePath) => fs.readFileSync(path.join(SOURCE_DIRECTORY, filePath), "utf8");
 
 /** `pattern` captures a resource's type and name. */
 function findResources(text, pattern) {
@@ -22,12 +22,12 @@ function findResources(text, pattern) {
 test.each(FILE_PATHS.filter((filePath) => filePath.endsWith(".xml")))(
   "%s is well-formed",
   (filePath) => {
-    expect(XMLValidator.validate(readSource(filePath))).toBe(true);
+    expect(XMLValidator.validate(readModuleFile(filePath))).toBe(true);
   },
 );
 
 test("every resource that Kotlin or XML refers to exists", () => {
-  const sourceText = FILE_PATHS.map(readSource).join("\n");
+  const sourceText = FILE_PATHS.map(readModuleFile).join("\n");
   const definitions = [
     ...findResources(FILE_PATHS.join("\n"), /(\w+)[\\/](\w+)\.xml/g),
     ...findResources(sourceText, /<(color|string|style) name="([\w.]+)"/g),
@@ -47,7 +47,7 @@ test.each([
   ["dark", ["values", "values-night"]],
 ])("the widget's colors equal the %s palette", (paletteName, directories) => {
   const colorsText = directories
-    .map((directory) => readSource(`res/${directory}/colors.xml`))
+    .map((directory) => readModuleFile(`res/${directory}/colors.xml`))
     .join("\n");
   const colors = [...colorsText.matchAll(/"metromio_(\w+)">(#\w+)/g)].map(([, token, color]) => [
     token,

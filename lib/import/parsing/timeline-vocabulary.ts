@@ -1,7 +1,7 @@
 import { type Mode, MODES, type PlaceCategory } from "@/lib/domain/types";
 import { parseText } from "@/lib/import/parsing/values";
 
-const ACTIVITY_TYPES: Record<Mode, readonly string[]> = {
+const ACTIVITY_TYPES_BY_MODE: Record<Mode, readonly string[]> = {
   walk: [
     "WALKING",
     "ON_FOOT",
@@ -44,7 +44,7 @@ function normalizeTerm(value: unknown): string {
 /** Returns null for a type that no mode matches. */
 export function parseActivityType(value: unknown): Mode | null {
   const activityType = normalizeTerm(value);
-  return MODES.find((mode) => ACTIVITY_TYPES[mode].includes(activityType)) ?? null;
+  return MODES.find((mode) => ACTIVITY_TYPES_BY_MODE[mode].includes(activityType)) ?? null;
 }
 
 export function parseSemanticType(value: unknown): PlaceCategory {

@@ -40,6 +40,11 @@ const MISSING_IN_HERMES = [
 
 const RESTRICTED_SYNTAX = [
   {
+    selector: "Literal[value=/(?=.*\\bshrink\\b)(?=.*\\bgrow\\b)(?=.*\\bbasis-)/]",
+    message:
+      "Yoga ignores the basis of a lone child that grows and shrinks; replace shrink with max-w-full.",
+  },
+  {
     selector: "ImportDeclaration[source.value='date-fns'][importKind='value']",
     message: "Metro bundles and evaluates the whole index; import from date-fns/<function>.",
   },

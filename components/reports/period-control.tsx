@@ -35,7 +35,7 @@ function PeriodStepper({ reportPeriod }: { reportPeriod: ReportPeriod }): ReactE
       />
       <AppText
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="name"
         isCentered
         maxFontSizeMultiplier={1.5}

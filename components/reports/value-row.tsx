@@ -24,7 +24,7 @@ export function ValueRow({ title, details, value, onPress }: ValueRowProps): Rea
       className="gap-0.5 px-4 py-3"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="label" className="shrink grow basis-28">
+        <AppText variant="label" className="max-w-full grow basis-28">
           {title}
         </AppText>
         <AppText variant="name" className="max-w-full">

@@ -30,6 +30,7 @@ export function DisplaySettings(): ReactElement {
         />
         <ListRow icon="ruler" title={t("settings.units")}>
           <SegmentedControl
+            isCompact
             label={t("settings.units")}
             options={shape.units.options.map((value) => ({ value, label: t(`units.${value}`) }))}
             value={units}
@@ -38,6 +39,7 @@ export function DisplaySettings(): ReactElement {
         </ListRow>
         <ListRow icon="clock-outline" title={t("settings.clock.title")}>
           <SegmentedControl
+            isCompact
             label={t("settings.clock.title")}
             options={shape.clock.options.map((value) => ({
               value,

@@ -9,6 +9,9 @@ import { type Tone, TONES } from "@/components/ui/tones";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 
+/** A longer message takes the full width, with the actions below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 60;
+
 interface BannerProps {
   icon: IconName;
   message: string;
@@ -31,7 +34,12 @@ export function Banner({
         className,
       )}
     >
-      <View className="shrink grow basis-48 flex-row items-center gap-3 px-2 py-3">
+      <View
+        className={mergeClassNames(
+          "max-w-full grow flex-row items-center gap-3 px-2 py-3",
+          message.length > MAX_INLINE_MESSAGE_LENGTH ? "basis-full" : "basis-48",
+        )}
+      >
         <Icon name={icon} color={color} />
         <AppText variant="secondary" weight="semibold" color={color} className="flex-1">
           {message}

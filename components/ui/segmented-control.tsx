@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null;
+  /** Sizes the control to its labels. On a phone, growing options take all available width. */
+  isCompact?: boolean;
   /** Also called for a press on the selected option. */
   onChange: (value: Value) => void;
 }
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const playFeedback = useHapticFeedback();
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string>({
               playFeedback("selection");
               onChange(option.value);
             }}
-            className="max-w-full grow p-1"
+            className={mergeClassNames("max-w-full p-1", !isCompact && "grow")}
           >
             <View
               className={mergeClassNames(

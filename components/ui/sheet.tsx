@@ -1,13 +1,19 @@
 import { Portal } from "@gorhom/portal";
 import { type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  BackHandler,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -31,17 +37,19 @@ interface SheetProps {
 
 function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  // An entering animation would keep its first target when the content grows during the slide.
+  const slideOffset = useSharedValue(useWindowDimensions().height);
+  useEffect(() => slideOffset.set(withTiming(0, { duration: TRANSITION_MS })), [slideOffset]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: slideOffset.get() }] }));
   const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => slideOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
-      dragOffset.set(withTiming(0, { duration: TRANSITION_MS }));
+      slideOffset.set(withTiming(0, { duration: TRANSITION_MS }));
     });
 
   return (
-    <Animated.View style={[styles.shrinkable, dragStyle]}>
+    <Animated.View style={[styles.shrinkable, slideStyle]}>
       <View
         role="dialog"
         aria-label={title}
@@ -93,7 +101,7 @@ export function Sheet(sheetProps: SheetProps): ReactElement {
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onClose} className="absolute inset-0 overflow-hidden">
+      <View onAccessibilityEscape={onClose} className="absolute inset-0 overflow-hidden">
         <Animated.View
           entering={FadeIn.duration(TRANSITION_MS)}
           exiting={FadeOut.duration(TRANSITION_MS)}
@@ -111,11 +119,7 @@ export function Sheet(sheetProps: SheetProps): ReactElement {
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + 24 }]}
         >
-          <Animated.View
-            entering={SlideInDown.duration(TRANSITION_MS)}
-            exiting={SlideOutDown.duration(TRANSITION_MS)}
-            style={styles.shrinkable}
-          >
+          <Animated.View exiting={SlideOutDown.duration(TRANSITION_MS)} style={styles.shrinkable}>
             <SheetPanel {...sheetProps} />
           </Animated.View>
         </KeyboardAvoidingView>

@@ -91,7 +91,7 @@ describe("place detail", () => {
 
     await enterText("Name", "  Studio ");
     await pressControl("Work", "radio");
-    fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
       nativeEvent: { actionName: "increment" },
     });
     await pressControl("Save");

@@ -40,7 +40,7 @@ export function DistanceCard({ stats, onOpenBucket }: DistanceCardProps): ReactE
       <View className="flex-row flex-wrap items-start gap-2">
         <Figure variant="display" {...getLongLength(stats.distanceM)} label={t("trip.distance")} />
         {stats.distanceChangePercent !== null && (
-          <View className="shrink grow basis-32 items-end">
+          <View className="max-w-full grow basis-32 items-end">
             <ComparisonChip period={stats.period} changePercent={stats.distanceChangePercent} />
           </View>
         )}

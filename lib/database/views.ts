@@ -1,4 +1,30 @@
 /**
+ * A trip's end is concealed when its stay is hidden. Across a pause or a line end it has no stay,
+ * and the nearest stay decides, if that is at the same place with no trip in between. Home and Work
+ * are exempt from this second rule, because line ends are often their only visits.
+ */
+const IS_ORIGIN_CONCEALED = `coalesce(
+  (SELECT hidden FROM stays WHERE id = trip.fromStayId),
+  (
+    SELECT CASE WHEN stay.hidden AND placeId = trip.startPlaceId THEN
+      (SELECT category FROM places WHERE id = placeId) = 'other'
+      AND NOT EXISTS (SELECT 1 FROM trips WHERE startAt >= arrivedAt AND startAt < trip.startAt)
+    END FROM stays AS stay WHERE arrivedAt <= trip.startAt ORDER BY arrivedAt DESC LIMIT 1
+  )
+)`;
+
+/** The counterpart of `IS_ORIGIN_CONCEALED`. */
+const IS_DESTINATION_CONCEALED = `coalesce(
+  (SELECT hidden FROM stays WHERE id = trip.toStayId),
+  (
+    SELECT CASE WHEN stay.hidden AND placeId = trip.endPlaceId THEN
+      (SELECT category FROM places WHERE id = placeId) = 'other'
+      AND NOT EXISTS (SELECT 1 FROM trips WHERE startAt >= trip.endAt AND startAt < arrivedAt)
+    END FROM stays AS stay WHERE arrivedAt >= trip.endAt ORDER BY arrivedAt LIMIT 1
+  )
+)`;
+
+/**
  * The only definitions of "effective mode", "suggested mode" and "visible".
  * The views are temporary, so they are not part of the file format and change without a migration.
  *
@@ -24,8 +50,8 @@ export const CREATE_VIEWS_SQL = `
       ),
       trip.modeGuess
     ) END AS suggestedMode,
-    iif((SELECT hidden FROM stays WHERE id = trip.fromStayId), NULL, trip.startPlaceId) AS originPlaceId,
-    iif((SELECT hidden FROM stays WHERE id = trip.toStayId), NULL, trip.endPlaceId) AS destinationPlaceId
+    iif(${IS_ORIGIN_CONCEALED}, NULL, trip.startPlaceId) AS originPlaceId,
+    iif(${IS_DESTINATION_CONCEALED}, NULL, trip.endPlaceId) AS destinationPlaceId
   FROM trips AS trip;
 
   CREATE TEMP VIEW IF NOT EXISTS visibleTrips AS SELECT * FROM resolvedTrips WHERE NOT hidden;

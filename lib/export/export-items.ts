@@ -49,9 +49,9 @@ function listIntervals(
 }
 
 function buildTripItem(trip: ResolvedTrip, extent: ItemExtent, placesById: PlacesById): ExportTrip {
-  // An endpoint with a stay but no place is a hidden stay, which can lie outside the range.
-  const startsAtHiddenStay = trip.fromStayId !== null && trip.originPlaceId === null;
-  const endsAtHiddenStay = trip.toStayId !== null && trip.destinationPlaceId === null;
+  // The view withholds the place of an endpoint at a hidden stay, which can lie outside the range.
+  const startsAtHiddenStay = trip.originPlaceId !== trip.startPlaceId;
+  const endsAtHiddenStay = trip.destinationPlaceId !== trip.endPlaceId;
   return {
     ...extent,
     kind: "trip",

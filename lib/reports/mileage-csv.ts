@@ -35,7 +35,7 @@ type CsvRecord = Record<(typeof COLUMNS)[number], string | null>;
 
 interface Endpoint extends Coordinate {
   place: Place | null;
-  stayId: string | null;
+  placeId: string | null;
 }
 
 /** Names the hemispheres, because a spreadsheet reads a leading minus sign as a formula. */
@@ -46,8 +46,8 @@ function formatCoordinate({ lat, lon }: Coordinate): string {
   return `${latitude} ${lat < 0 ? "S" : "N"} ${longitude} ${lon < 0 ? "W" : "E"}`;
 }
 
-function formatEndpoint({ place, stayId, ...coordinate }: Endpoint, t: TFunction): string {
-  const isHiddenStay = place === null && stayId !== null;
+function formatEndpoint({ place, placeId, ...coordinate }: Endpoint, t: TFunction): string {
+  const isHiddenStay = place === null && placeId !== null;
   if (isHiddenStay) return t("timeline.hidden");
   return place && !isUnnamedPlace(place) ? getPlaceLabel(place, t) : formatCoordinate(coordinate);
 }
@@ -61,8 +61,13 @@ function buildRecord(
   { mileageRate, rateUnit }: MileageRequest,
   t: TFunction,
 ): CsvRecord {
-  const start = { place: origin, stayId: trip.fromStayId, lat: trip.startLat, lon: trip.startLon };
-  const end = { place: destination, stayId: trip.toStayId, lat: trip.endLat, lon: trip.endLon };
+  const start = {
+    place: origin,
+    placeId: trip.startPlaceId,
+    lat: trip.startLat,
+    lon: trip.startLon,
+  };
+  const end = { place: destination, placeId: trip.endPlaceId, lat: trip.endLat, lon: trip.endLon };
   return {
     date: getDayKey(trip.startAt),
     start: lightFormat(trip.startAt, "HH:mm"),

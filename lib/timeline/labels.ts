@@ -6,7 +6,7 @@ import { isolateText } from "@/lib/i18n/text";
 type NamedPlace = Pick<Place, "name" | "category">;
 
 interface TripEndpoints {
-  trip: Pick<ResolvedTrip, "fromStayId" | "toStayId">;
+  trip: Pick<ResolvedTrip, "startPlaceId" | "endPlaceId">;
   origin: NamedPlace | null;
   destination: NamedPlace | null;
 }
@@ -20,19 +20,19 @@ export function isUnnamedPlace(place: NamedPlace | null): boolean {
   return place === null || (place.name === null && place.category === "other");
 }
 
-/** Returns "origin → destination". An endpoint with a stay but no place is a hidden stay. */
+/** Returns "origin → destination". An endpoint with a place id but no place is a hidden stay. */
 export function getTripTitle({ trip, origin, destination }: TripEndpoints, t: TFunction): string {
   function getEndpointLabel(
     place: NamedPlace | null,
-    stayId: string | null,
+    placeId: string | null,
     boundaryLabel: string,
   ): string {
     if (place) return isolateText(getPlaceLabel(place, t));
-    return stayId === null ? boundaryLabel : t("timeline.hidden");
+    return placeId === null ? boundaryLabel : t("timeline.hidden");
   }
   return t("trip.title", {
-    origin: getEndpointLabel(origin, trip.fromStayId, t("trip.lineStart")),
-    destination: getEndpointLabel(destination, trip.toStayId, t("trip.lineEnd")),
+    origin: getEndpointLabel(origin, trip.startPlaceId, t("trip.lineStart")),
+    destination: getEndpointLabel(destination, trip.endPlaceId, t("trip.lineEnd")),
   });
 }
 

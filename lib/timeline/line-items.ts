@@ -69,6 +69,8 @@ function buildEndpoint(
   const { trip } = neighbor;
   const isTripStart = boundary === "lineStart" || boundary === "pauseEnd";
   const placeId = isTripStart ? trip.originPlaceId : trip.destinationPlaceId;
+  const isAtHiddenStay = placeId !== (isTripStart ? trip.startPlaceId : trip.endPlaceId);
+  if (isAtHiddenStay) return [endpoint];
   const coordinate = isTripStart
     ? { lat: trip.startLat, lon: trip.startLon }
     : { lat: trip.endLat, lon: trip.endLon };

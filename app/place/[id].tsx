@@ -17,7 +17,9 @@ export default function PlaceRoute(): ReactElement {
   const { id: placeId, stayId = null } = useLocalSearchParams<{ id: string; stayId?: string }>();
   const [visitLimit, setVisitLimit] = useState(VISIT_PAGE_SIZE);
   const query = usePlaceDetailQuery({ placeId, stayId, visitLimit });
-  const detail = query.data;
+  // The recorder can retract a provisional stay with its place. The form stays, and Save creates the place again.
+  const [detail, setDetail] = useState(query.data);
+  if (query.data && query.data !== detail) setDetail(query.data);
 
   if (!detail) {
     return (
@@ -32,7 +34,7 @@ export default function PlaceRoute(): ReactElement {
       place={detail.place}
       visitCenters={detail.visits}
       isNameRequired={detail.place.name !== null}
-      header={detail.selectedStay && <SelectedVisit stay={detail.selectedStay} />}
+      header={query.data?.selectedStay && <SelectedVisit stay={query.data.selectedStay} />}
       footer={
         <VisitList detail={detail} onLoadMore={() => setVisitLimit(visitLimit + VISIT_PAGE_SIZE)} />
       }

@@ -31,7 +31,8 @@ export function PlaceEditorScreen({
   const { t } = useTranslation();
   const { savePlace } = useHistoryEdits();
   const playFeedback = useHapticFeedback();
-  const [draft, setDraft] = useState(place);
+  const [edits, setEdits] = useState<Partial<Place>>({});
+  const draft = { ...place, ...edits };
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
   const editedPlace = { ...draft, name: draft.name?.trim() || null };
   const isNameMissing = isNameRequired && editedPlace.name === null;
@@ -61,7 +62,7 @@ export function PlaceEditorScreen({
           draft={draft}
           visitCenters={visitCenters}
           nameError={hasAttemptedSave && isNameMissing ? t("place.nameRequired") : null}
-          onChange={(changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes }))}
+          onChange={(changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes }))}
         />
         {footer}
       </ScrollContent>

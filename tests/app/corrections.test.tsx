@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { suppressErrorLog } from "@/tests/support/recording-fixture";
-import { enterText, pressControl, renderApp } from "@/tests/support/render-app";
+import { MINUTE_MS } from "@/lib/time/durations";
+import { createRecordingFixture, suppressErrorLog } from "@/tests/support/recording-fixture";
+import { enterText, pressControl, renderApp, runDeviceEvent } from "@/tests/support/render-app";
 import { createRuntimeFixture, stayFor, travelTo } from "@/tests/support/runtime-fixture";
 
 const ERRAND_LEGS = [travelTo("bike", 2000), stayFor(20), travelTo("walk", 2500)];
@@ -181,3 +182,34 @@ test.each(["/trip/deleted", "/place/deleted", "/place/new?lat=north", "/unknown"
     expect(screen.getByText("This is no longer in your history.")).toBeOnTheScreen();
   },
 );
+
+describe("the current station during a recording", () => {
+  async function openCurrentStation(...legs) {
+    const fixture = await createRecordingFixture();
+    await fixture.playLegs(...legs);
+    await renderApp(fixture);
+    await runDeviceEvent(() => fixture.device.clock.advanceTime(6 * MINUTE_MS));
+    await pressControl(/^Unnamed place/);
+    return fixture;
+  }
+
+  test("Back does not ask after the recorder has moved the place", async () => {
+    const { playLegs } = await openCurrentStation(travelTo("walk", 400), stayFor(2));
+    await runDeviceEvent(() => playLegs(travelTo("walk", 440), stayFor(20), travelTo("walk", 900)));
+
+    await pressControl("Back");
+
+    expect(findButton("End line")).toBeOnTheScreen();
+  });
+
+  test("a typed name stays when the silence turns out to be a ride", async () => {
+    const { planFixes, playFixes, countRows } = await openCurrentStation(travelTo("walk", 400));
+    await enterText("Name", "Metro");
+
+    planFixes(travelTo("train", 6000));
+    await runDeviceEvent(() => playFixes(planFixes(travelTo("walk", 6200))));
+
+    expect(await countRows("places")).toBe(0);
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Metro");
+  });
+});

@@ -28,13 +28,11 @@ test("an ended line is still there after a restart", async ({ page }) => {
 test("a trace file from the control panel replays as stations and segments", async ({ page }) => {
   const fixes = generateFixes(SAMPLE_ITINERARIES.morningRun, { startMs: 0 });
   const preview = await openPreview(page, { history: "empty" });
-  await preview.panel
-    .getByLabel("Trace file")
-    .setInputFiles({
-      name: "trace.json",
-      mimeType: "application/json",
-      buffer: Buffer.from(JSON.stringify({ fixes })),
-    });
+  await preview.panel.getByLabel("Trace file").setInputFiles({
+    name: "trace.json",
+    mimeType: "application/json",
+    buffer: Buffer.from(JSON.stringify({ fixes })),
+  });
   await expect(preview.panel.getByRole("combobox").first()).toHaveValue("trace file");
 
   await startLine(preview);

@@ -11,7 +11,7 @@ import { closeInterruptedLine } from "@/lib/recording/interrupted-line";
 import { createLineClock } from "@/lib/recording/line-clock";
 import type { RecorderStatus } from "@/lib/recording/recorder-status";
 import {
-  type AutoStopConditions,
+  type RecordingConditions,
   createRecordingSession,
   type RecordingSession,
 } from "@/lib/recording/recording-session";
@@ -19,11 +19,13 @@ import type { DeviceServices } from "@/lib/services/device-services";
 import type { LocationRequest, SamplingRate } from "@/lib/services/location-provider";
 import type { NotificationAction, RecordingCommand } from "@/lib/services/notification-service";
 import type { HistoryChange } from "@/lib/store/history-api";
+import { HOUR_MS } from "@/lib/time/durations";
 
 interface RecorderDependencies {
   database: Database;
-  services: Pick<DeviceServices, "batteryMonitor" | "clock" | "locationProvider">;
+  services: Pick<DeviceServices, "batteryMonitor" | "clock" | "locationProvider" | "uptimeClock">;
   getAutoStopRules(): AutoStopRules;
+  hasLocationAccess(): boolean;
   getServiceNotification(): LocationRequest["serviceNotification"];
   onStatusChange(status: RecorderStatus): void;
   onHistoryChange(change: HistoryChange): void;
@@ -40,7 +42,7 @@ export interface Recorder {
   endLine(): Promise<void>;
   /** Ignores an action of any line but the active one. */
   applyNotificationAction(action: NotificationAction): Promise<void>;
-  /** Records `fixes` and advances the line to the current time. An empty batch only advances it. */
+  /** Records `fixes` and advances the line to the current time. With no line, it closes one that a kill left open. */
   processFixes(fixes: readonly RawFix[]): Promise<void>;
   /** Repeats the location request, which the system drops when access is lost. */
   renewLocationRequest(): Promise<void>;
@@ -48,10 +50,11 @@ export interface Recorder {
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const { database } = dependencies;
-  const { batteryMonitor, clock, locationProvider } = dependencies.services;
+  const { batteryMonitor, clock, locationProvider, uptimeClock } = dependencies.services;
   const enqueue = pLimit(1);
   /** Only `startLine` sets this, so a task that the system restores finds no session and stores nothing. */
   let session: RecordingSession | null = null;
+  let needsRecovery = true;
   let requestedRate: SamplingRate | null = null;
   let status: RecorderStatus = { activeLine: null, hasStorageError: false };
 
@@ -79,10 +82,12 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
-  /** Returns false if the write failed. The session then keeps its changes for the next attempt. */
-  async function commitSession(targetSession: RecordingSession): Promise<boolean> {
+  /** Returns false if `write` failed. The next batch or tick repeats it. */
+  async function attemptWrite(
+    write: (database: Database) => Promise<HistoryChange | null>,
+  ): Promise<boolean> {
     try {
-      const change = await targetSession.commitChanges(database);
+      const change = await write(database);
       if (change) dependencies.onHistoryChange(change);
       return true;
     } catch (error) {
@@ -91,10 +96,19 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
-  async function readAutoStopConditions(): Promise<AutoStopConditions> {
+  /** A full disk can make this fail, and must not keep the app from opening. */
+  async function recoverInterruptedLine(): Promise<void> {
+    needsRecovery = !(await attemptWrite(() =>
+      closeInterruptedLine(database).then(() => "structure"),
+    ));
+    publishStatus(needsRecovery);
+  }
+
+  async function readRecordingConditions(): Promise<RecordingConditions> {
     const rules = dependencies.getAutoStopRules();
     return {
       rules,
+      hasLocationAccess: dependencies.hasLocationAccess(),
       homePlaces: rules.stopAtHome ? await listPlacesByCategory(database, "home") : [],
       batteryPercent:
         rules.autoStopBattery === null ? null : await batteryMonitor.getLevelPercent(),
@@ -107,11 +121,12 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   ): Promise<void> {
     if (session === null) {
       if (fixes.length > 0) await requestSamplingRate(null);
+      if (needsRecovery) await recoverInterruptedLine();
       return;
     }
-    const autoStop = session.processFixes(fixes, await readAutoStopConditions());
+    const autoStop = session.processFixes(fixes, await readRecordingConditions());
     if (command) session.applyCommand(command);
-    const isCommitted = await commitSession(session);
+    const isCommitted = await attemptWrite(session.commitChanges);
     const samplingRate = session.getSamplingRate();
     if (isCommitted && samplingRate === null) session = null;
     publishStatus(!isCommitted);
@@ -123,16 +138,16 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   async function startSession(): Promise<StartResult> {
     await advanceSession([]);
     if (session) return session.getStatus() ? "started" : "storageError";
-    await closeInterruptedLine(database).catch(logError);
 
-    // After the clock was set back, the current time can lie inside an earlier line.
+    // After the clock was set back, the current time can lie inside or before recorded lines.
     const nowMs = clock.getNowMs();
-    const overlappingLines = await listLinesInRange(database, { startMs: nowMs, endMs: nowMs + 1 });
+    const nextDay = { startMs: nowMs, endMs: nowMs + 24 * HOUR_MS };
+    const overlappingLines = await listLinesInRange(database, nextDay);
     const newSession = createRecordingSession(
-      createLineClock(clock, overlappingLines.at(-1)?.endedAt ?? nowMs),
+      createLineClock(clock, uptimeClock, overlappingLines.at(-1)?.endedAt ?? nowMs),
     );
     if (!(await requestSamplingRate("moving"))) return "locationError";
-    if (!(await commitSession(newSession))) {
+    if (!(await attemptWrite(newSession.commitChanges))) {
       await requestSamplingRate(null);
       return "storageError";
     }

@@ -16,12 +16,14 @@ import {
 import type { SamplingRate } from "@/lib/services/location-provider";
 import type { RecordingCommand } from "@/lib/services/notification-service";
 
-export type AutoStopConditions = Omit<AutoStopInput, "nowMs" | "fixes">;
+export interface RecordingConditions extends Omit<AutoStopInput, "nowMs" | "fixes"> {
+  hasLocationAccess: boolean;
+}
 
 /** The state machine of one line. It is synchronous; only `commitChanges` touches the database. */
 export interface RecordingSession extends Pick<LineWriter, "commitChanges"> {
   /** Advances the line to the current time. Returns the auto-stop that ended it, if one did. */
-  processFixes(fixes: readonly RawFix[], conditions: AutoStopConditions): AutoStop | null;
+  processFixes(fixes: readonly RawFix[], conditions: RecordingConditions): AutoStop | null;
   /** A command that does not apply to the current state does nothing. */
   applyCommand(command: RecordingCommand): void;
   /** Returns null once the line has ended. */
@@ -36,18 +38,30 @@ export function createRecordingSession(lineClock: LineClock): RecordingSession {
   const detectAutoStop = createAutoStopDetector(startedAt);
   let sampling = createSamplingState(startedAt);
   let processedUntilMs = startedAt;
+  let hasLocationAccess = true;
 
-  function recordFixes(fixes: readonly RawFix[], untilMs: number): void {
+  /** Silence counts as time at the last position, but not while the app cannot receive fixes. */
+  function getObservedUntilMs(): number {
+    if (hasLocationAccess) return processedUntilMs;
+    return Math.max(
+      sampling.lastFix?.t ?? 0,
+      ...lineWriter.listSpans().map((span) => span.startMs),
+    );
+  }
+
+  function recordFixes(fixes: readonly RawFix[], untilMs: number, arrivalMs: number | null): void {
     const sampledFixes: RawFix[] = [];
     for (const fix of fixes.filter(({ t }) => t <= untilMs)) {
       sampling = advanceSampling(sampling, fix);
-      if (sampling.lastSampledFix === fix) sampledFixes.push(fix);
+      if (sampling.lastSampledFix === fix || fix.t === arrivalMs) sampledFixes.push(fix);
     }
-    lineWriter.addFixes(sampledFixes, untilMs);
     processedUntilMs = untilMs;
+    lineWriter.addFixes(sampledFixes, getObservedUntilMs());
   }
 
   function endLine(endReason: EndReason): void {
+    // Unobserved time before the end becomes a pause.
+    lineWriter.pauseLine(getObservedUntilMs());
     lineWriter.endLine(processedUntilMs, endReason);
   }
 
@@ -56,6 +70,7 @@ export function createRecordingSession(lineClock: LineClock): RecordingSession {
 
     processFixes(deliveredFixes, conditions) {
       if (lineWriter.getLine().state === "ended") return null;
+      hasLocationAccess = conditions.hasLocationAccess;
       const nowMs = lineClock.getNowMs();
       const fixes = deliveredFixes
         .map(lineClock.alignFix)
@@ -63,8 +78,10 @@ export function createRecordingSession(lineClock: LineClock): RecordingSession {
         .filter(({ t }) => t >= startedAt)
         .sort((first, second) => first.t - second.t);
       const autoStop = detectAutoStop({ ...conditions, nowMs, fixes });
+      // The fix inside the home radius is stored even if no sample is due, so that the trip ends there.
+      const arrivalMs = autoStop?.reason === "home" ? autoStop.timeMs : null;
       // A limit lowered mid-line lies in the past; what is already recorded stays in the line.
-      recordFixes(fixes, Math.max(autoStop?.timeMs ?? nowMs, processedUntilMs));
+      recordFixes(fixes, Math.max(autoStop?.timeMs ?? nowMs, processedUntilMs), arrivalMs);
       if (autoStop) endLine(autoStop.reason);
       return autoStop;
     },
@@ -72,7 +89,7 @@ export function createRecordingSession(lineClock: LineClock): RecordingSession {
     applyCommand(command) {
       const { state } = lineWriter.getLine();
       if (command === "end" && state !== "ended") endLine("user");
-      if (command === "pause" && state === "recording") lineWriter.pauseLine(processedUntilMs);
+      if (command === "pause" && state === "recording") lineWriter.pauseLine(getObservedUntilMs());
       if (command === "resume" && state === "paused") {
         lineWriter.resumeLine(processedUntilMs);
         sampling = createSamplingState(processedUntilMs);

@@ -1,5 +1,4 @@
 import { logError } from "@/lib/logging/log-error";
-import { closeInterruptedLine } from "@/lib/recording/interrupted-line";
 import { buildAutoStopNotification } from "@/lib/recording/notification-content";
 import { createRecorder, type Recorder } from "@/lib/recording/recorder";
 import { selectAccessObstacle } from "@/lib/recording/start-flow";
@@ -9,18 +8,16 @@ import { syncOngoingNotification } from "@/lib/runtime/ongoing-notification";
 import { observeStore } from "@/lib/store/observe-store";
 import { recorderStatusChanged } from "@/lib/store/recording-slice";
 
-/** Recovers from an earlier process, then creates the recorder and subscribes it to the device. */
+/** Creates the recorder, lets it recover from an earlier process, and subscribes it to the device. */
 export async function connectRecorder(core: RuntimeCore): Promise<Recorder> {
   const { services, database, store, i18n, selectFormatter } = core;
   const { appLifecycle, clock, locationProvider, notificationService } = services;
-
-  // On a full disk the app must still open, so that the user can delete data. Start repeats the recovery.
-  await closeInterruptedLine(database).catch(logError);
 
   const recorder = createRecorder({
     database,
     services,
     getAutoStopRules: () => store.getState().settings,
+    hasLocationAccess: () => selectAccessObstacle(store.getState()) === null,
     getServiceNotification: () => ({
       title: i18n.t("common.appName"),
       body: i18n.t("notifications.service"),
@@ -32,6 +29,8 @@ export async function connectRecorder(core: RuntimeCore): Promise<Recorder> {
         buildAutoStopNotification(autoStop, i18n.t, selectFormatter(store.getState())),
       ),
   });
+
+  await recorder.processFixes([]);
 
   const advanceLine = (): void => void recorder.processFixes([]).catch(logError);
   locationProvider.subscribeToFixes(recorder.processFixes);

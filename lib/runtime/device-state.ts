@@ -59,10 +59,10 @@ export function watchDeviceState(services: DeviceServices, store: AppStore): voi
       refreshLocationAccess(services, store).catch(logError);
   });
 
-  // Day boundaries depend on the time zone.
+  // Day boundaries depend on the time zone, and an active line reaches into each new day.
   observeStore(
     store,
-    (state) => state.device.locale.timeZone,
+    (state) => [state.device.locale.timeZone, state.device.todayKey],
     () => store.dispatch(invalidateHistory()),
   );
 

@@ -172,6 +172,16 @@ describe("choosing a day", () => {
     },
   );
 
+  test("a line paused across midnight marks the new day", async () => {
+    const { device } = await renderToday();
+    await pressControl("Start line");
+    await pressControl("Pause");
+
+    await runDeviceEvent(() => device.clock.advanceTime(16 * HOUR_MS));
+
+    expect(screen.getByRole("button", { name: /^Saturday.*has a line/ })).toBeOnTheScreen();
+  });
+
   test("Today rolls over at midnight", async () => {
     const { device } = await renderToday();
 

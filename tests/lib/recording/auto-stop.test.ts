@@ -115,6 +115,14 @@ describe("on arriving home", () => {
     },
   );
 
+  test.each([501, 503, 505, 507])("a walk back from %i m ends its trip at Home", async (eastM) => {
+    const { playLegs, queryRows } = await recordInBackground({ stopAtHome: true });
+
+    await playLegs(travelTo("walk", eastM), stayFor(10), travelTo("walk", 0));
+
+    expect(await queryRows("SELECT id FROM trips WHERE endPlaceId IS NULL")).toEqual([]);
+  });
+
   test("one outlier followed by silence does not count as being away", async () => {
     const { planFixes, playFixes, readLine } = await recordInBackground({ stopAtHome: true });
     const [fix] = planFixes();

@@ -1,6 +1,10 @@
 import { createRandomSource } from "@/dev/simulation/random";
 import { HOUR_MS } from "@/lib/time/durations";
-import { createRecordingFixture, flushPromises } from "@/tests/support/recording-fixture";
+import {
+  createRecordingFixture,
+  flushPromises,
+  suppressErrorLog,
+} from "@/tests/support/recording-fixture";
 import {
   createRuntimeFixture,
   offsetFromOrigin,
@@ -104,4 +108,20 @@ test("a task restored after the launch stores nothing and is stopped", async () 
 
   expect(await countRows("lines")).toBe(0);
   expect(device.locationProvider.state.request).toBeNull();
+});
+
+describe("on a full disk", () => {
+  suppressErrorLog();
+
+  test("the line is closed once space is free", async () => {
+    const { device, relaunchApp, readLine } = await createRecordingFixture();
+    device.hardware.isDiskFull = true;
+    await relaunchApp();
+
+    device.hardware.isDiskFull = false;
+    device.clock.advanceTime(1000);
+    await flushPromises();
+
+    expect((await readLine()).endReason).toBe("killed");
+  });
 });

@@ -1,3 +1,5 @@
+import os from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { findChromiumPath } from "./scripts/chromium";
@@ -7,6 +9,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8790);
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: Math.min(4, os.availableParallelism()),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

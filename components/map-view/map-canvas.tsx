@@ -98,7 +98,8 @@ export function MapCanvas({
           aria-label={label}
           testID="map-viewport"
           collapsable={false}
-          style={styles.viewport}
+          // East stays east in a right-to-left language.
+          style={[styles.viewport, { direction: "ltr" }]}
         >
           <Animated.View style={[styles.layer, liveStyle]}>
             <View
@@ -127,8 +128,7 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  // East stays east in a right-to-left language.
-  viewport: { position: "absolute", inset: 0, overflow: "hidden", direction: "ltr" },
+  viewport: { position: "absolute", inset: 0, overflow: "hidden" },
   layer: { position: "absolute", inset: 0, pointerEvents: "none" },
   footer: {
     position: "absolute",

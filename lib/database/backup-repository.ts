@@ -1,6 +1,7 @@
 import type { Database } from "@/lib/database/database";
 import { FIX_TUPLE_COLUMNS, type FixTuple } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES, type RecordTable } from "@/lib/database/history-tables";
+import { insertJsonTuples } from "@/lib/database/statements";
 import { generateId } from "@/lib/domain/ids";
 import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
 
@@ -65,11 +66,6 @@ export function createHistorySnapshot(database: Database): Promise<HistorySnapsh
   });
 }
 
-/** Bytes reach SQLite as they are; a string parameter is converted on the way. */
-function encodeJson(value: unknown): Uint8Array {
-  return new TextEncoder().encode(JSON.stringify(value));
-}
-
 /** Inserts `rows` in one call. `columns` must come from code, never from a file. */
 export async function insertTableRows(
   transaction: SqlDatabase,
@@ -77,12 +73,8 @@ export async function insertTableRows(
   columns: readonly string[],
   rows: readonly TableRow[],
 ): Promise<void> {
-  await transaction.runStatement(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join()}
-     FROM json_each(CAST(? AS TEXT))`,
-    [encodeJson(rows)],
-  );
+  const tuples = rows.map((row) => columns.map((column) => row[column]));
+  await insertJsonTuples(transaction, table, columns, JSON.stringify(tuples));
 }
 
 /** Unlike `insertFixes`, this keeps each fix's id. Materialized JSONB parses each tuple only once. */
@@ -91,10 +83,7 @@ export async function insertFixTuples(
   lineId: string,
   tuples: readonly FixTuple[],
 ): Promise<void> {
-  await transaction.runStatement(
-    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(?2 AS TEXT)))
-     INSERT INTO fixes (lineId, ${FIX_TUPLE_COLUMNS.join()})
-     SELECT ?1, ${FIX_TUPLE_COLUMNS.map((_, index) => `tuple ->> '$[${index}]'`).join()} FROM tuples`,
-    [lineId, encodeJson(tuples)],
-  );
+  await insertJsonTuples(transaction, "fixes", FIX_TUPLE_COLUMNS, JSON.stringify(tuples), {
+    lineId,
+  });
 }

@@ -2,6 +2,7 @@
  * The staging database of an import. SQLite unlinks its file on creation, so nothing in it
  * survives the import or the process, and filling it needs no transaction on the history.
  */
+import { insertJsonTuples } from "@/lib/database/statements";
 import type { DetectedTrip } from "@/lib/database/trip-repository";
 import type { Fix, ImportBatch, Line, Pause, Place, RawFix, Stay } from "@/lib/domain/types";
 import type { ActivityRecord, PointSpan, VisitRecord } from "@/lib/import/types";
@@ -90,18 +91,6 @@ interface RowBatch {
   length: number;
 }
 
-async function insertBatch(
-  database: SqlDatabase,
-  table: string,
-  { columns, tuples }: RowBatch,
-): Promise<void> {
-  await database.runStatement(
-    `INSERT INTO staging.${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
-    [`[${tuples.join()}]`],
-  );
-}
-
 export function createStagingWriter(database: SqlDatabase): StagingWriter {
   const batchesByTable = new Map<string, RowBatch>();
   return {
@@ -120,7 +109,12 @@ export function createStagingWriter(database: SqlDatabase): StagingWriter {
       for (const [table, batch] of batchesByTable) {
         if (batch.length < minLength) continue;
         batchesByTable.delete(table);
-        await insertBatch(database, table, batch);
+        await insertJsonTuples(
+          database,
+          `staging.${table}`,
+          batch.columns,
+          `[${batch.tuples.join()}]`,
+        );
       }
     },
   };

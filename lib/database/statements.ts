@@ -33,6 +33,29 @@ export async function upsertRow<Row extends ColumnValues<Row> & { id: string }>(
   );
 }
 
+/**
+ * Inserts many rows in one native call. `tuplesJson` is an array of arrays, each in the order of `columns`.
+ * It is bound as bytes, which need no conversion, and each tuple is parsed once instead of per column.
+ */
+export async function insertJsonTuples(
+  database: SqlDatabase,
+  table: string,
+  columns: readonly string[],
+  tuplesJson: string,
+  constantValues: Record<string, SqlValue> = {},
+): Promise<void> {
+  const constantColumns = Object.keys(constantValues);
+  const expressions = [
+    ...constantColumns.map(() => "?"),
+    ...columns.map((_, index) => `tuple ->> '$[${index}]'`),
+  ];
+  await database.runStatement(
+    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(? AS TEXT)))
+     INSERT INTO ${table} (${[...constantColumns, ...columns].join()}) SELECT ${expressions.join()} FROM tuples`,
+    [new TextEncoder().encode(tuplesJson), ...Object.values(constantValues)],
+  );
+}
+
 export async function updateRow<Changes extends ColumnValues<Changes> & object>(
   database: SqlDatabase,
   table: string,

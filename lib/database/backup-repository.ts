@@ -77,7 +77,7 @@ export async function insertTableRows(
   await insertJsonTuples(transaction, table, columns, JSON.stringify(tuples));
 }
 
-/** Unlike `insertFixes`, this keeps each fix's id. Materialized JSONB parses each tuple only once. */
+/** Unlike `insertFixes`, this keeps each fix's id. */
 export async function insertFixTuples(
   transaction: SqlDatabase,
   lineId: string,

@@ -41,7 +41,10 @@ export function listFixes(
   );
 }
 
-/** As `listFixes`, but only the coordinates, which cross from native code as one string. */
+/**
+ * As `listFixes`, but only the coordinates, to a centimeter. They cross from native code as one
+ * string of integers, which SQLite formats several times faster than floats.
+ */
 export async function listFixCoordinates(
   database: SqlDatabase,
   lineId: string,
@@ -49,11 +52,15 @@ export async function listFixCoordinates(
   lastMs: number,
 ): Promise<Coordinate[]> {
   const [{ json }] = await database.queryRows<{ json: string }>(
-    `SELECT json_group_array(json_object('lat', lat, 'lon', lon)) AS json
+    `SELECT json_array(
+       json_group_array(CAST(round(lat * 1e7) AS INTEGER)),
+       json_group_array(CAST(round(lon * 1e7) AS INTEGER))
+     ) AS json
      FROM (SELECT lat, lon FROM fixes WHERE lineId = ? AND t BETWEEN ? AND ? ORDER BY t, id)`,
     [lineId, firstMs, lastMs],
   );
-  return JSON.parse(json);
+  const [latsE7, lonsE7]: number[][] = JSON.parse(json);
+  return latsE7.map((latE7, index) => ({ lat: latE7 / 1e7, lon: lonsE7[index] / 1e7 }));
 }
 
 export async function findLastFixTime(

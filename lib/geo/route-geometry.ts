@@ -7,6 +7,8 @@ import { computeOffset } from "@/lib/geo/distance";
 const MIN_TOLERANCE_M = 4;
 /** Less than a pixel when the whole route is on screen. */
 const TOLERANCE_PER_EXTENT = 1 / 2000;
+/** Douglas-Peucker takes quadratic time on a zigzag, so it runs on bounded chunks. */
+const SIMPLIFICATION_CHUNK_SIZE = 128;
 const MIN_METERS_PER_PIXEL = 0.5;
 
 export interface Point {
@@ -53,8 +55,13 @@ export function simplifyRoute(route: readonly Coordinate[]): Coordinate[] {
     MIN_TOLERANCE_M,
     Math.max(maxX - minX, maxY - minY) * TOLERANCE_PER_EXTENT,
   );
-  // simplify-js returns a subset of the same point objects.
-  return (simplify(points, toleranceM) as typeof points).map((point) => point.coordinate);
+  const keptPoints = [points[0]];
+  for (let index = 0; index < points.length - 1; index += SIMPLIFICATION_CHUNK_SIZE) {
+    const chunk = points.slice(index, index + SIMPLIFICATION_CHUNK_SIZE + 1);
+    // simplify-js returns a subset of the same point objects. The first ended the previous chunk.
+    keptPoints.push(...(simplify(chunk, toleranceM) as typeof points).slice(1));
+  }
+  return keptPoints.map((point) => point.coordinate);
 }
 
 interface FittedRoute {

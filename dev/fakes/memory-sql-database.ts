@@ -1,7 +1,8 @@
-import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
-import type { Database, SqlJsStatic } from "sql.js";
+import type { Database, SqlJsStatic, Statement } from "sql.js";
 
 import { assertDiskSpace, type FakeHardware } from "@/dev/fakes/fake-hardware";
+import { createStatementCache, type PreparedStatement } from "@/lib/database/statement-cache";
+import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
 
 export interface MemorySqlDatabase extends SqlDatabase {
   /** Totals since creation. On a phone, each call crosses to native code and runs on another thread. */
@@ -12,6 +13,17 @@ export interface MemorySqlDatabase extends SqlDatabase {
   exportFile(): Uint8Array;
 }
 
+/** Reads the column names once, as expo-sqlite does. `getAsObject` would read them for every row. */
+function readRows<Row>(statement: Statement, parameters: SqlValue[]): Row[] {
+  const valueLists = [];
+  statement.bind(parameters);
+  while (statement.step()) valueLists.push(statement.get());
+  const columns = statement.getColumnNames();
+  return valueLists.map(
+    (values) => Object.fromEntries(columns.map((column, index) => [column, values[index]])) as Row,
+  );
+}
+
 export function createMemorySqlDatabase(
   sqlJs: SqlJsStatic,
   hardware: FakeHardware,
@@ -19,41 +31,46 @@ export function createMemorySqlDatabase(
 ): MemorySqlDatabase {
   const database = new sqlJs.Database(fileBytes);
   const usage = { callCount: 0, durationMs: 0 };
+  let statementCache = createStatementCache(prepareStatement);
 
-  async function measureCall<Result>(call: () => Result): Promise<Result> {
+  async function measureDuration<Result>(call: () => Result): Promise<Result> {
     const startMs = performance.now();
     try {
       return call();
     } finally {
-      usage.callCount += 1;
       usage.durationMs += performance.now() - startMs;
     }
   }
 
-  function readRows<Row>(sql: string, parameters?: SqlValue[]): Row[] {
-    const rows: Row[] = [];
-    database.each(
-      sql,
-      parameters ?? [],
-      (row) => rows.push(row as Row),
-      () => undefined,
-    );
-    return rows;
+  function measureCall<Result>(call: () => Result): Promise<Result> {
+    usage.callCount += 1;
+    return measureDuration(call);
+  }
+
+  async function prepareStatement(sql: string): Promise<PreparedStatement> {
+    const statement = await measureDuration(() => database.prepare(sql));
+    return {
+      queryRows: (parameters) => measureCall(() => readRows(statement, parameters)),
+      runStatement: (parameters) =>
+        measureCall(() => {
+          if (!sql.trimStart().startsWith("DELETE")) assertDiskSpace(hardware);
+          statement.run(parameters);
+          return database.getRowsModified();
+        }),
+      finalizeStatement: async () => void statement.free(),
+    };
   }
 
   return {
     usage,
-    queryRows: (sql, parameters) => measureCall(() => readRows(sql, parameters)),
-    executeScript: (sql) =>
-      measureCall(() => {
-        database.exec(sql);
-      }),
-    runStatement: (sql, parameters) =>
-      measureCall(() => {
-        if (!sql.trimStart().startsWith("DELETE")) assertDiskSpace(hardware);
-        return database.run(sql, parameters ?? []).getRowsModified();
-      }),
-    exportFile: () => database.export(),
+    queryRows: (sql, parameters) => statementCache.queryRows(sql, parameters),
+    runStatement: (sql, parameters) => statementCache.runStatement(sql, parameters),
+    executeScript: (sql) => measureCall(() => void database.exec(sql)),
+    exportFile() {
+      // `export` finalizes every statement.
+      statementCache = createStatementCache(prepareStatement);
+      return database.export();
+    },
     exportSnapshot() {
       // `export` would drop this connection's pragmas and temporary views, so a copy is exported.
       const copy = new sqlJs.Database() as Database & { filename: string };

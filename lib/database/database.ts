@@ -12,11 +12,15 @@ export interface Database extends SqlDatabase {
   runExclusively<Result>(work: (connection: SqlDatabase) => Promise<Result>): Promise<Result>;
 }
 
+/** Holds ten years of stays and trips with their indexes, which reports and the network scan. */
+const PAGE_CACHE_KIB = 16 * 1024;
+
 const CONNECTION_PRAGMAS_SQL = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -${PAGE_CACHE_KIB};
 `;
 
 async function runInTransaction<Result>(

@@ -1,6 +1,7 @@
 import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from "expo-sqlite";
 
-import type { SqlDatabase } from "@/lib/services/sql-database";
+import { createStatementCache, type PreparedStatement } from "@/lib/database/statement-cache";
+import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
 
 const DATABASE_FILE_NAME = "metromio.db";
 
@@ -14,6 +15,19 @@ function openConnection(): SQLiteDatabase {
   return connection;
 }
 
+async function prepareStatement(
+  connection: SQLiteDatabase,
+  sql: string,
+): Promise<PreparedStatement> {
+  const statement = await connection.prepareAsync(sql);
+  return {
+    runStatement: async (parameters) => (await statement.executeAsync(parameters)).changes,
+    queryRows: async <Row>(parameters: SqlValue[]) =>
+      (await statement.executeAsync<Row>(parameters)).getAllAsync(),
+    finalizeStatement: () => statement.finalizeAsync(),
+  };
+}
+
 export function createExpoSqlDatabase(): SqlDatabase {
   let connection: SQLiteDatabase | null = null;
 
@@ -25,8 +39,6 @@ export function createExpoSqlDatabase(): SqlDatabase {
 
   return {
     executeScript: async (sql) => getConnection().execAsync(sql),
-    runStatement: async (sql, parameters = []) =>
-      (await getConnection().runAsync(sql, parameters)).changes,
-    queryRows: async (sql, parameters = []) => getConnection().getAllAsync(sql, parameters),
+    ...createStatementCache((sql) => prepareStatement(getConnection(), sql)),
   };
 }

@@ -2,11 +2,13 @@ import { openDatabaseSync } from "expo-sqlite";
 
 import { createExpoSqlDatabase } from "@/lib/device/expo-sql-database";
 
+const mockStatement = {
+  executeAsync: jest.fn(async () => ({ changes: 3, getAllAsync: async () => [{ id: "a" }] })),
+};
 const mockConnection = {
   execSync: jest.fn(),
   execAsync: jest.fn(),
-  runAsync: jest.fn(async () => ({ changes: 3 })),
-  getAllAsync: jest.fn(),
+  prepareAsync: jest.fn(async () => mockStatement),
 };
 jest.mock("expo-sqlite", () => ({
   defaultDatabaseDirectory: "/files/SQLite",
@@ -28,8 +30,13 @@ test("binds the parameters and returns the changed row count", async () => {
     ["a"],
   );
 
-  expect(mockConnection.runAsync).toHaveBeenCalledWith("DELETE FROM lines WHERE id = ?", ["a"]);
+  expect(mockConnection.prepareAsync).toHaveBeenCalledWith("DELETE FROM lines WHERE id = ?");
+  expect(mockStatement.executeAsync).toHaveBeenCalledWith(["a"]);
   expect(changedRowCount).toBe(3);
+});
+
+test("returns the rows of a query", async () => {
+  expect(await createExpoSqlDatabase().queryRows("SELECT id FROM lines")).toEqual([{ id: "a" }]);
 });
 
 test("keeps temporary databases on disk, beside the database", async () => {

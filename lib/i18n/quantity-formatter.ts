@@ -45,6 +45,8 @@ export function createQuantityFormatter(
 ): QuantityFormatter {
   const decimalFormats: Intl.NumberFormat[] = [];
   const shortUnit = SHORT_UNITS[units];
+  const shortUnitLabel = t(`units.${shortUnit}`);
+  const longUnitLabel = t(`units.${units}`);
 
   function formatDecimal(value: number, fractionDigits = 0): string {
     decimalFormats[fractionDigits] ??= new Intl.NumberFormat(locale, {
@@ -64,12 +66,12 @@ export function createQuantityFormatter(
 
   function getShortLength(lengthM: number): Quantity {
     const roundedLength = Math.round(lengthM / METERS_PER_UNIT[shortUnit] / 10) * 10;
-    return { value: formatDecimal(roundedLength), unit: t(`units.${shortUnit}`) };
+    return { value: formatDecimal(roundedLength), unit: shortUnitLabel };
   }
 
   function getLongLength(lengthM: number): Quantity {
     const length = lengthM / METERS_PER_UNIT[units];
-    return { value: formatDecimal(length, length < 1000 ? 1 : 0), unit: t(`units.${units}`) };
+    return { value: formatDecimal(length, length < 1000 ? 1 : 0), unit: longUnitLabel };
   }
 
   function getLength(lengthM: number): Quantity {

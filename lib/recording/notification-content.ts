@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { Formatter } from "@/lib/i18n/formatter";
 import type { AutoStop } from "@/lib/recording/auto-stop";
-import type { RecorderStatus } from "@/lib/recording/recorder-status";
+import type { ActiveLineStatus } from "@/lib/recording/recorder-status";
 import type {
   NotificationText,
   OngoingNotification,
@@ -12,18 +12,14 @@ import { HOUR_MS } from "@/lib/time/durations";
 
 // Notifications are readable on the lock screen, so none of them names a place.
 
-export function buildOngoingNotification(
-  { activeLine, hasStorageError }: RecorderStatus,
+/** Returns the part of the ongoing notification that stays the same while the distance grows. */
+export function buildOngoingLabels(
+  lineState: ActiveLineStatus["state"],
   t: TFunction,
-  formatter: Formatter,
-): OngoingNotification | null {
-  if (activeLine === null) return null;
-  const commands: RecordingCommand[] = [activeLine.state === "paused" ? "resume" : "pause", "end"];
-  const distance = formatter.formatQuantity(formatter.getLongLength(activeLine.distanceM));
+): Omit<OngoingNotification, "lineId" | "body"> {
+  const commands: RecordingCommand[] = [lineState === "paused" ? "resume" : "pause", "end"];
   return {
-    lineId: activeLine.id,
-    title: t(`recording.state.${activeLine.state}`),
-    body: hasStorageError ? t("recording.storageError") : t("notifications.distance", { distance }),
+    title: t(`recording.state.${lineState}`),
     channelName: t("notifications.recordingChannel"),
     actions: commands.map((command) => ({ command, label: t(`recording.command.${command}`) })),
   };

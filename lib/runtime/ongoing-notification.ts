@@ -1,25 +1,44 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import pLimit from "p-limit";
 
 import { logError } from "@/lib/logging/log-error";
-import { buildOngoingNotification } from "@/lib/recording/notification-content";
+import { buildOngoingLabels } from "@/lib/recording/notification-content";
 import type { RuntimeCore } from "@/lib/runtime/app-runtime";
 import type { OngoingNotification } from "@/lib/services/notification-service";
 import type { RootState } from "@/lib/store/create-store";
 import { observeStore } from "@/lib/store/observe-store";
 
-/** Shows the notification exactly while a line is active. At launch that dismisses one left by a kill. */
-export function syncOngoingNotification({
-  services,
-  store,
-  i18n,
-  selectFormatter,
-}: RuntimeCore): void {
-  const { appLifecycle, notificationService } = services;
-  const enqueue = pLimit(1);
+type NotificationSelector = (state: RootState) => OngoingNotification | null;
 
-  function selectNotification(state: RootState): OngoingNotification | null {
-    return buildOngoingNotification(state.recording, i18n.t, selectFormatter(state));
-  }
+/** Memoized, because it runs after every action and translating is slow. */
+function createNotificationSelector({ i18n, selectFormatter }: RuntimeCore): NotificationSelector {
+  const getLabels = lruMemoize(buildOngoingLabels);
+  const selectTranslator = createSelector(
+    [(state: RootState) => state.settings.language],
+    (language) => i18n.getFixedT(language),
+  );
+  return createSelector(
+    [(state: RootState) => state.recording, selectTranslator, selectFormatter],
+    ({ activeLine, hasStorageError }, t, formatter) => {
+      if (activeLine === null) return null;
+      const distance = formatter.formatQuantity(formatter.getLongLength(activeLine.distanceM));
+      return {
+        ...getLabels(activeLine.state, t),
+        lineId: activeLine.id,
+        body: hasStorageError
+          ? t("recording.storageError")
+          : t("notifications.distance", { distance }),
+      };
+    },
+  );
+}
+
+/** Shows the notification exactly while a line is active. At launch that dismisses one left by a kill. */
+export function syncOngoingNotification(core: RuntimeCore): void {
+  const { store } = core;
+  const { appLifecycle, notificationService } = core.services;
+  const selectNotification = createNotificationSelector(core);
+  const enqueue = pLimit(1);
 
   function presentNotification(): Promise<void> {
     return enqueue(() => {

@@ -1,3 +1,5 @@
+import { clipPolyline } from "lineclip";
+
 import { type Bounds, computeBounds, type Point } from "@/lib/geo/route-geometry";
 import {
   computeDistanceToBounds,
@@ -8,12 +10,7 @@ import {
 } from "@/lib/map-view/bounds";
 import { clampNumber } from "@/lib/map-view/camera";
 import { type LabelShape, type LabelStyle, listLabelShapes } from "@/lib/map-view/label-metrics";
-import {
-  clipPolyline,
-  type SceneLabel,
-  type SceneNode,
-  type SceneStroke,
-} from "@/lib/map-view/map-scene";
+import { type SceneLabel, type SceneNode, type SceneStroke } from "@/lib/map-view/map-scene";
 
 const FONT_SIZE_PER_MARKER_SCALE = 15;
 const MIN_FONT_SIZE = 11;
@@ -53,7 +50,7 @@ const COSTS = {
 };
 
 interface Segment {
-  ends: Point[];
+  ends: [x: number, y: number][];
   halfWidth: number;
   bounds: Bounds;
 }
@@ -66,7 +63,10 @@ interface Obstacles {
 
 function listSegments({ points, width }: SceneStroke): Segment[] {
   return points.slice(1).map((end, index) => ({
-    ends: [points[index], end],
+    ends: [
+      [points[index].x, points[index].y],
+      [end.x, end.y],
+    ],
     halfWidth: width / 2,
     bounds: expandBounds(computeBounds([points[index], end]), width / 2),
   }));
@@ -115,17 +115,25 @@ function computeCrowdingCost(
   return cost;
 }
 
-/** Covering a stroke lengthwise costs the most, because it can hide a whole edge. */
-function computeStrokeCost(bounds: Bounds, { segments }: Obstacles): number {
+/**
+ * Covering a stroke lengthwise costs the most, because it can hide a whole edge.
+ * Returns any value from `limit` up once that is reached.
+ */
+function computeStrokeCost(bounds: Bounds, { segments }: Obstacles, limit: number): number {
+  const { minX, minY, maxX, maxY } = bounds;
   let cost = 0;
-  for (const segment of segments) {
-    if (!intersectsBounds(bounds, segment.bounds)) continue;
-    for (const [start, end] of clipPolyline(
-      segment.ends,
-      expandBounds(bounds, segment.halfWidth),
-    )) {
-      cost += COSTS.stroke + COSTS.strokeLength * Math.hypot(end.x - start.x, end.y - start.y);
-    }
+  for (let index = 0; index < segments.length && cost < limit; index += 1) {
+    if (!intersectsBounds(bounds, segments[index].bounds)) continue;
+    const { ends, halfWidth } = segments[index];
+    const part = clipPolyline(ends, [
+      minX - halfWidth,
+      minY - halfWidth,
+      maxX + halfWidth,
+      maxY + halfWidth,
+    ]).at(0);
+    if (!part) continue;
+    const length = Math.hypot(part[1][0] - part[0][0], part[1][1] - part[0][1]);
+    cost += COSTS.stroke + COSTS.strokeLength * length;
   }
   return cost;
 }
@@ -150,13 +158,16 @@ function chooseLabel(
       const bounds = positionShape(node, shape, side, limits);
       cost += computeCrowdingCost(node, bounds, obstacles);
       if (cost >= lowestCost) continue;
-      const strokeCost = computeStrokeCost(expandBounds(bounds, -INK_INSET), obstacles);
-      cost += strokeCost;
-      if (cost >= lowestCost) continue;
+      const strokeCost = computeStrokeCost(
+        expandBounds(bounds, -INK_INSET),
+        obstacles,
+        lowestCost - cost,
+      );
+      if (strokeCost >= lowestCost - cost) continue;
       const alignment = side.x === 0 ? "center" : side.x > 0 ? "left" : "right";
       const coversStroke = strokeCost > 0;
       cheapestLabel = { ...shape, place: node.place, bounds, alignment, coversStroke };
-      lowestCost = cost;
+      lowestCost = cost + strokeCost;
     }
   }
   return cheapestLabel;

@@ -3,6 +3,7 @@ import { findNearestFreePoint, projectOverview } from "@/lib/network-graph/grid-
 import {
   areTooClose,
   computePlacementCost,
+  findObstacles,
   type PlacementProblem,
 } from "@/lib/network-graph/placement-cost";
 import type { GraphEdge } from "@/lib/network-graph/types";
@@ -22,7 +23,7 @@ function listMoves(radius: number, step = 1): Point[] {
 
 /** Each pass tries its moves on every node. Moving a node costs time in proportion to its degree. */
 const SEARCH_LIMITS = {
-  small: { passes: [3, 3, 2, 2, 1].map((radius) => listMoves(radius)), maxDegree: 12 },
+  small: { passes: [3, 2, 1, 1].map((radius) => listMoves(radius)), maxDegree: 12 },
   large: { passes: [listMoves(2, 2), listMoves(1)], maxDegree: 6 },
 };
 /** In cells. A node with more edges needs more room for them to fan out. */
@@ -74,13 +75,15 @@ function moveToCheapestPoint(
   gridSize: Size,
 ): void {
   const origin = problem.positions[index];
+  // The first move is to a corner of the square, so none is longer.
+  const obstacles = findObstacles(problem, index, Math.hypot(moves[0].x, moves[0].y));
   let cheapestPoint = origin;
-  let lowestCost = computePlacementCost(problem, index, Infinity);
+  let lowestCost = computePlacementCost(problem, index, obstacles, Infinity);
   for (const move of moves) {
     const point = { x: origin.x + move.x, y: origin.y + move.y };
     if (!isInsideGrid(point, gridSize)) continue;
     problem.positions[index] = point;
-    const cost = computePlacementCost(problem, index, lowestCost);
+    const cost = computePlacementCost(problem, index, obstacles, lowestCost);
     if (cost < lowestCost) {
       cheapestPoint = point;
       lowestCost = cost;

@@ -1,6 +1,6 @@
 import FlatQueue from "flatqueue";
 
-import { DIRECTION_COUNT, LINK_LENGTHS } from "@/lib/network-graph/directions";
+import { DIRECTION_COUNT, DIRECTION_VECTORS, LINK_LENGTHS } from "@/lib/network-graph/directions";
 import {
   computeGridDistance,
   getStartVertex,
@@ -8,9 +8,16 @@ import {
 } from "@/lib/network-graph/routing-grid";
 import type { Lane } from "@/lib/network-graph/types";
 
-/** In cells of extra length, indexed by the clockwise turn in steps of 45°. No turn exceeds 90°. */
-const BEND_PENALTIES = [0, 2, 6, Infinity, Infinity, Infinity, 6, 2];
-const NO_LINK = -1;
+/** Clockwise in steps of 45°, with a penalty in cells of extra length. No turn exceeds 90°. */
+const TURNS = [
+  { stepCount: 0, penalty: 0 },
+  { stepCount: 1, penalty: 2 },
+  { stepCount: 2, penalty: 6 },
+  { stepCount: 6, penalty: 6 },
+  { stepCount: 7, penalty: 2 },
+];
+/** A route leaves its start in any direction. */
+const INITIAL_TURNS = LINK_LENGTHS.map((_, stepCount) => ({ stepCount, penalty: 0 }));
 
 /** A link of an existing route that leads to the hub. */
 export interface TrunkLink {
@@ -35,6 +42,18 @@ interface RouteRequest {
   hubVertex: number;
   trunk: Trunk;
   maxLength: number;
+}
+
+/** The cheapest known path that ends with `link`. */
+interface SearchNode {
+  link: number;
+  endVertex: number;
+  cost: number;
+  previous: SearchNode | null;
+  /** An estimate, unless the path is complete. */
+  remainingCost: number;
+  isComplete: boolean;
+  isExpanded: boolean;
 }
 
 interface SearchTarget {
@@ -62,11 +81,25 @@ function chooseTarget(
   return target;
 }
 
-function traceLinks(previousLinks: ReadonlyMap<number, number>, lastLink: number): number[] {
+/** Returns the fewest turns of 45° that lead from `vertex`, heading in `direction`, to `targetVertex`. */
+function countRemainingTurns(
+  { columnCount }: RoutingGrid,
+  vertex: number,
+  direction: number,
+  targetVertex: number,
+): number {
+  const deltaX = (targetVertex % columnCount) - (vertex % columnCount);
+  const deltaY = (targetVertex - vertex - deltaX) / columnCount;
+  const { x, y } = DIRECTION_VECTORS[direction];
+  const along = deltaX * x + deltaY * y;
+  const across = Math.abs(deltaX * y - deltaY * x);
+  if (along >= across) return across === 0 ? 0 : 1;
+  return along >= 0 ? 2 : 3;
+}
+
+function traceLinks(lastNode: SearchNode): number[] {
   const links: number[] = [];
-  for (let link = lastLink; link !== NO_LINK; link = previousLinks.get(link) ?? NO_LINK) {
-    links.push(link);
-  }
+  for (let node: SearchNode | null = lastNode; node; node = node.previous) links.push(node.link);
   return links.reverse();
 }
 
@@ -84,48 +117,61 @@ export function searchRoute(
   const target = chooseTarget(grid, request, profile.trunkLengthFactor);
   if (computeGridDistance(grid, startVertex, target.vertex) > maxLength) return null;
 
-  const queue = new FlatQueue<number>();
-  const costs = new Map<number, number>();
-  const previousLinks = new Map<number, number>();
-  const expandedLinks = new Set<number>();
+  const queue = new FlatQueue<SearchNode>();
+  const nodesByLink = new Map<number, SearchNode>();
   const weightDecay = 0.5 ** (1 / profile.halvingExpansionCount);
+  const turnCost = profile.costWeight * TURNS[1].penalty;
   let { costWeight } = profile;
 
-  function estimateRemainingCost(vertex: number, trunkLink: TrunkLink | undefined): number {
-    if (vertex === hubVertex) return 0;
-    if (trunkLink) return profile.trunkLengthFactor * trunkLink.remainingLength;
-    return computeGridDistance(grid, vertex, target.vertex) + target.remainingCost;
+  function addNode(link: number, endVertex: number, trunkLink: TrunkLink | undefined): SearchNode {
+    const isComplete = endVertex === hubVertex || trunkLink !== undefined;
+    const remainingCost = isComplete
+      ? profile.trunkLengthFactor * (trunkLink?.remainingLength ?? 0)
+      : computeGridDistance(grid, endVertex, target.vertex) +
+        target.remainingCost +
+        turnCost * countRemainingTurns(grid, endVertex, link % DIRECTION_COUNT, target.vertex);
+    const node = {
+      link,
+      endVertex,
+      cost: Infinity,
+      previous: null,
+      remainingCost,
+      isComplete,
+      isExpanded: false,
+    };
+    nodesByLink.set(link, node);
+    return node;
   }
 
-  function relaxLink(vertex: number, direction: number, baseCost: number, previous: number): void {
-    const link = vertex * DIRECTION_COUNT + direction;
-    const endVertex = vertex + vertexSteps[direction];
-    const trunkLink = trunk.get(link);
-    let cost = baseCost + LINK_LENGTHS[direction];
-    if (!trunkLink) {
-      cost += linkPenalties[link] + (endVertex === hubVertex ? 0 : vertexPenalties[endVertex]);
+  function relaxLinksFrom(vertex: number, previous: SearchNode | null): void {
+    const turns = previous ? TURNS : INITIAL_TURNS;
+    const { link: previousLink, cost: previousCost } = previous ?? { link: 0, cost: 0 };
+    const firstLink = vertex * DIRECTION_COUNT;
+    for (let index = 0; index < turns.length; index += 1) {
+      const { stepCount, penalty } = turns[index];
+      const direction = (previousLink + stepCount) % DIRECTION_COUNT;
+      const link = firstLink + direction;
+      const endVertex = vertex + vertexSteps[direction];
+      const trunkLink = trunk.get(link);
+      let cost = previousCost + penalty + LINK_LENGTHS[direction];
+      if (!trunkLink)
+        cost += linkPenalties[link] + (endVertex === hubVertex ? 0 : vertexPenalties[endVertex]);
+      if (cost === Infinity) continue;
+      const node = nodesByLink.get(link) ?? addNode(link, endVertex, trunkLink);
+      if (cost >= node.cost || node.isExpanded) continue;
+      node.cost = cost;
+      node.previous = previous;
+      queue.push(node, costWeight * cost + node.remainingCost);
     }
-    if (cost >= (costs.get(link) ?? Infinity) || expandedLinks.has(link)) return;
-    costs.set(link, cost);
-    previousLinks.set(link, previous);
-    queue.push(link, costWeight * cost + estimateRemainingCost(endVertex, trunkLink));
   }
 
-  for (let direction = 0; direction < DIRECTION_COUNT; direction += 1) {
-    relaxLink(startVertex, direction, 0, NO_LINK);
-  }
-  for (let link = queue.pop(); link !== undefined; link = queue.pop()) {
-    if (expandedLinks.has(link)) continue;
-    expandedLinks.add(link);
+  relaxLinksFrom(startVertex, null);
+  for (let node = queue.pop(); node; node = queue.pop()) {
+    if (node.isComplete) return traceLinks(node);
+    if (node.isExpanded) continue;
+    node.isExpanded = true;
     costWeight *= weightDecay;
-    const direction = link % DIRECTION_COUNT;
-    const vertex = getStartVertex(link) + vertexSteps[direction];
-    if (vertex === hubVertex || trunk.has(link)) return traceLinks(previousLinks, link);
-    const cost = costs.get(link) ?? 0;
-    for (let turn = 0; turn < BEND_PENALTIES.length; turn += 1) {
-      if (BEND_PENALTIES[turn] === Infinity) continue;
-      relaxLink(vertex, (direction + turn) % DIRECTION_COUNT, cost + BEND_PENALTIES[turn], link);
-    }
+    relaxLinksFrom(node.endVertex, node);
   }
   throw new Error(`No route from startVertex ${startVertex} to hubVertex ${hubVertex}`);
 }

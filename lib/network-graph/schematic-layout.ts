@@ -26,7 +26,7 @@ const MAX_DETAIL_ROUTE_LENGTH = 18;
 const MAX_SPARSE_EDGE_COUNT = 24;
 const ROUTING_PROFILES = {
   sparse: { costWeight: 0.9, halvingExpansionCount: 2000, trunkLengthFactor: 1.05 },
-  dense: { costWeight: 0.7, halvingExpansionCount: 200, trunkLengthFactor: 0.55 },
+  dense: { costWeight: 0.6, halvingExpansionCount: 120, trunkLengthFactor: 0.55 },
 };
 
 /** Yields after each unit of work, so that the caller can spread the layout over several frames. */

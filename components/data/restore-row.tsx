@@ -43,7 +43,6 @@ export function RestoreRow(): ReactElement {
       />
       {file && (
         <RestoreSheet
-          file={file}
           inspection={inspection}
           onChooseFile={chooseFile}
           onClose={() => setFile(null)}

@@ -12,7 +12,6 @@ import { useAppDispatch } from "@/hooks/use-runtime";
 import { useToast } from "@/hooks/use-toast";
 import { BackupError } from "@/lib/backup/backup-error";
 import { type BackupInspection, restoreBackup } from "@/lib/backup/restore-backup";
-import type { PickedFile } from "@/lib/services/file-service";
 
 const SETTING_ICONS = { lockOn: "fingerprint", streetMapOn: "map-outline" } as const;
 
@@ -41,15 +40,13 @@ function BackupContents({ inspection }: { inspection: BackupInspection }): React
 }
 
 interface RestoreSheetProps {
-  file: PickedFile;
   inspection: DataTask<BackupInspection>;
   onChooseFile: () => void;
   onClose: () => void;
 }
 
-/** Shows the inspection of `file`, asks, then restores it. */
+/** Shows the inspection of a backup, asks, then restores it. */
 export function RestoreSheet({
-  file,
   inspection,
   onChooseFile,
   onClose,
@@ -76,7 +73,11 @@ export function RestoreSheet({
   }
 
   function startRestoring(): void {
-    restoration.startTask((monitor) => dispatch(restoreBackup(file, monitor)), finishRestoring);
+    if (state.status !== "succeeded") return;
+    restoration.startTask(
+      (monitor) => dispatch(restoreBackup(state.result, monitor)),
+      finishRestoring,
+    );
   }
 
   const inspectionPresentation: TaskPresentation = {

@@ -4,8 +4,9 @@ import type { TableRow } from "@/lib/database/backup-repository";
 import type { FixTuple } from "@/lib/database/fix-pages";
 import type { HistoryTable, RecordTable } from "@/lib/database/history-tables";
 
-export type BackupBatch =
-  { table: RecordTable; rows: TableRow[] } | { table: "fixes"; lineId: string; rows: FixTuple[] };
+export type BatchSummary = { rowCount: number } & (
+  { table: RecordTable } | { table: "fixes"; lineId: string }
+);
 
 /** The table that each foreign key column references. */
 const FOREIGN_KEYS = Object.entries<RecordTable>({
@@ -17,38 +18,41 @@ const FOREIGN_KEYS = Object.entries<RecordTable>({
   toStayId: "stays",
 });
 
-function isWithinLimit(value: unknown, limit: number): boolean {
-  return typeof value === "number" && value >= -limit && value <= limit;
-}
-
-function isMeasurement(value: unknown): boolean {
-  return value === null || Number.isFinite(value);
-}
-
-/** Checked without zod, which is too slow for millions of rows. */
+/** Checked without zod or a call for each value, which are too slow for millions of rows. */
 function isFixTuple(row: unknown): row is FixTuple {
+  if (!Array.isArray(row)) return false;
+  const { 0: t, 1: id, 2: lat, 3: lon, 4: accuracyM, 5: speedMps, 6: altitudeM } = row;
   return (
-    Array.isArray(row) &&
-    isWithinLimit(row[0], MAX_TIME_MS) &&
-    Number.isSafeInteger(row[1]) &&
-    isWithinLimit(row[2], 90) &&
-    isWithinLimit(row[3], 180) &&
-    isMeasurement(row[4]) &&
-    isMeasurement(row[5]) &&
-    isMeasurement(row[6])
+    typeof t === "number" &&
+    Math.abs(t) <= MAX_TIME_MS &&
+    Number.isSafeInteger(id) &&
+    typeof lat === "number" &&
+    lat >= -90 &&
+    lat <= 90 &&
+    typeof lon === "number" &&
+    lon >= -180 &&
+    lon <= 180 &&
+    (accuracyM === null || Number.isFinite(accuracyM)) &&
+    (speedMps === null || Number.isFinite(speedMps)) &&
+    (altitudeM === null || Number.isFinite(altitudeM))
   );
 }
 
-/** Compares by time, then by id. */
-function compareFixKeys(first: FixTuple, second: FixTuple): number {
-  return first[0] - second[0] || first[1] - second[1];
+/** Fixes are ordered by time, then by id. */
+function isAscending(fixes: readonly FixTuple[]): boolean {
+  for (let index = 1; index < fixes.length; index += 1) {
+    const previous = fixes[index - 1];
+    const fix = fixes[index];
+    if (fix[0] === previous[0] ? fix[1] <= previous[1] : fix[0] < previous[0]) return false;
+  }
+  return true;
 }
 
 /**
  * Returns a function that checks each batch of one file, in order, against every constraint of the
  * database. It throws a `BackupError` for the first violation.
  */
-export function createBatchValidator(): (value: unknown) => BackupBatch {
+export function createBatchValidator(): (value: unknown) => BatchSummary {
   const rowKeys = new Set<string>();
   const lastFixByLineId = new Map<string, FixTuple | undefined>();
   let activeLineCount = 0;
@@ -60,7 +64,7 @@ export function createBatchValidator(): (value: unknown) => BackupBatch {
     }
   }
 
-  function validateRow(table: RecordTable, value: unknown): TableRow {
+  function validateRow(table: RecordTable, value: unknown): void {
     const row = parseBackupValue<TableRow>(ROW_SCHEMAS[table], value);
     checkForeignKeys(table, row);
     const rowKey = `${table}/${row.id}`;
@@ -68,27 +72,23 @@ export function createBatchValidator(): (value: unknown) => BackupBatch {
     if ("id" in row) rowKeys.add(rowKey);
     if (table === "lines" && row.state !== "ended") activeLineCount += 1;
     if (activeLineCount > 1) throw new BackupError("damaged", "More than one line is active");
-    return row;
   }
 
-  function validateFixes(lineId: string, rows: unknown[]): FixTuple[] {
+  function validateFixes(lineId: string, rows: unknown[]): void {
     checkForeignKeys("fixes", { lineId });
     if (!rows.every(isFixTuple))
       throw new BackupError("damaged", `Line ${lineId} has a fix with an invalid value`);
-    let previousFix = lastFixByLineId.get(lineId);
-    for (const fix of rows) {
-      if (previousFix && compareFixKeys(previousFix, fix) >= 0)
-        throw new BackupError("damaged", `The fixes of line ${lineId} are not in ascending order`);
-      previousFix = fix;
-    }
-    lastFixByLineId.set(lineId, previousFix);
-    return rows;
+    const previousFix = lastFixByLineId.get(lineId);
+    const fixes = previousFix ? [previousFix, ...rows] : rows;
+    if (!isAscending(fixes))
+      throw new BackupError("damaged", `The fixes of line ${lineId} are not in ascending order`);
+    lastFixByLineId.set(lineId, fixes.at(-1));
   }
 
   return (value) => {
-    const batch = parseBackupValue(batchSchema, value);
-    return batch.table === "fixes"
-      ? { ...batch, rows: validateFixes(batch.lineId, batch.rows) }
-      : { ...batch, rows: batch.rows.map((row) => validateRow(batch.table, row)) };
+    const { rows, ...batch } = parseBackupValue(batchSchema, value);
+    if (batch.table === "fixes") validateFixes(batch.lineId, rows);
+    else for (const row of rows) validateRow(batch.table, row);
+    return { ...batch, rowCount: rows.length };
   };
 }

@@ -10,13 +10,23 @@ import {
   signatureSchema,
   trailerSchema,
 } from "@/lib/backup/backup-format";
-import { type BackupBatch, createBatchValidator } from "@/lib/backup/batch-validator";
-import { readJsonLines } from "@/lib/backup/json-lines";
+import { type BatchSummary, createBatchValidator } from "@/lib/backup/batch-validator";
+import { readTextLines } from "@/lib/backup/text-lines";
 import { reportProgress, type TaskMonitor } from "@/lib/files/task-monitor";
 import type { PickedFile } from "@/lib/services/file-service";
 
 export interface BackupSummary extends BackupHeader {
   rowCounts: RowCounts;
+  /** One for each line between the header and the trailer. */
+  batches: BatchSummary[];
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 /** Checks the version first, because the rest of a newer header can have any shape. */
@@ -31,22 +41,17 @@ function parseHeader(value: unknown): BackupHeader {
   return parseBackupValue(headerSchema, value);
 }
 
-/**
- * Validates all of `file`, and passes each valid batch to `onBatch`.
- * Rejects with a `BackupError` if the file is not a whole backup of a known version.
- */
-export async function readBackup(
-  file: PickedFile,
-  monitor: TaskMonitor,
-  onBatch?: (batch: BackupBatch) => Promise<void>,
-): Promise<BackupSummary> {
+/** Validates all of `file`. Rejects with a `BackupError` unless it is a whole backup of a known version. */
+export async function readBackup(file: PickedFile, monitor: TaskMonitor): Promise<BackupSummary> {
   const validateBatch = createBatchValidator();
   const rowCounts = createZeroRowCounts();
+  const batches: BatchSummary[] = [];
   let header: BackupHeader | undefined;
   let expectedRowCounts: RowCounts | undefined;
 
-  for await (const { value, isUnterminated, bytesRead } of readJsonLines(file)) {
+  for await (const { text, isUnterminated, bytesRead } of readTextLines(file)) {
     reportProgress(monitor, bytesRead / file.sizeBytes);
+    const value = parseJson(text);
     if (!header) {
       header = parseHeader(value);
       continue;
@@ -57,13 +62,13 @@ export async function readBackup(
     if (expectedRowCounts) continue;
 
     const batch = validateBatch(value);
-    rowCounts[batch.table] += batch.rows.length;
-    await onBatch?.(batch);
+    rowCounts[batch.table] += batch.rowCount;
+    batches.push(batch);
   }
 
   if (!header) throw new BackupError("notBackup", "The file is empty");
   if (!expectedRowCounts) throw new BackupError("incomplete", "The file ends before its trailer");
   if (!dequal(rowCounts, expectedRowCounts))
     throw new BackupError("damaged", "The trailer's rowCounts differ from the rows in the file");
-  return { ...header, rowCounts };
+  return { ...header, rowCounts, batches };
 }

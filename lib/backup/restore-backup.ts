@@ -1,9 +1,8 @@
 import { dequal } from "dequal";
 
-import { type BackupSettings, ROW_SCHEMAS } from "@/lib/backup/backup-format";
-import type { BackupBatch } from "@/lib/backup/batch-validator";
+import type { BackupSettings } from "@/lib/backup/backup-format";
+import { insertBatches } from "@/lib/backup/insert-batches";
 import { type BackupSummary, readBackup } from "@/lib/backup/read-backup";
-import { insertFixTuples, insertTableRows } from "@/lib/database/backup-repository";
 import { deleteAllRows, truncateWriteAheadLog } from "@/lib/database/history-tables";
 import { findActiveLine } from "@/lib/database/line-repository";
 import { rewriteHistory } from "@/lib/deletion/rewrite-history";
@@ -18,6 +17,7 @@ import { changeSettings } from "@/lib/store/settings-slice";
 type GuardedSetting = "lockOn" | "streetMapOn";
 
 export interface BackupInspection extends BackupSummary {
+  file: PickedFile;
   /** Settings that are on in the backup and will be off on this device. */
   withheldSettings: GuardedSetting[];
 }
@@ -43,12 +43,6 @@ function restoreSettings(settings: BackupSettings): AppThunk<Promise<void>> {
   };
 }
 
-function insertBatch(transaction: SqlDatabase, batch: BackupBatch): Promise<void> {
-  if (batch.table === "fixes") return insertFixTuples(transaction, batch.lineId, batch.rows);
-  const columns = Object.keys(ROW_SCHEMAS[batch.table].shape);
-  return insertTableRows(transaction, batch.table, columns, batch.rows);
-}
-
 /** Validates all of `file` and describes it, without changing anything. */
 export function inspectBackup(
   file: PickedFile,
@@ -56,13 +50,14 @@ export function inspectBackup(
 ): AppThunk<Promise<BackupInspection>> {
   return async (dispatch) => {
     const summary = await readBackup(file, monitor);
-    return { ...summary, withheldSettings: await dispatch(listWithheldSettings(summary.settings)) };
+    const withheldSettings = await dispatch(listWithheldSettings(summary.settings));
+    return { ...summary, file, withheldSettings };
   };
 }
 
-/** Replaces the history and the settings with those of `file`. If it rejects, both are unchanged. */
+/** Replaces the history and the settings with those of a backup. If it rejects, both are unchanged. */
 export function restoreBackup(
-  file: PickedFile,
+  { file, batches, settings }: BackupInspection,
   monitor: TaskMonitor = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
@@ -70,12 +65,12 @@ export function restoreBackup(
 
     async function replaceContents(transaction: SqlDatabase): Promise<void> {
       await deleteAllRows(transaction);
-      const summary = await readBackup(file, monitor, (batch) => insertBatch(transaction, batch));
+      await insertBatches(transaction, file, batches, monitor);
       // A backup made during a recording holds an active line, which must not resume by itself.
       const activeLine = await findActiveLine(transaction);
       if (activeLine) await closeLineAtLastFix(transaction, activeLine);
       // The settings are not in SQLite. Written last, a failure here still rolls the history back.
-      await dispatch(restoreSettings(summary.settings));
+      await dispatch(restoreSettings(settings));
     }
 
     try {

@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/database";
-import { FIX_TUPLE_COLUMNS, type FixTuple } from "@/lib/database/fix-pages";
+import { FIX_TUPLE_COLUMNS } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES, type RecordTable } from "@/lib/database/history-tables";
 import { insertJsonTuples } from "@/lib/database/statements";
 import { generateId } from "@/lib/domain/ids";
@@ -66,24 +66,27 @@ export function createHistorySnapshot(database: Database): Promise<HistorySnapsh
   });
 }
 
-/** Inserts `rows` in one call. `columns` must come from code, never from a file. */
-export async function insertTableRows(
+/** Inserts `rows` in one call, and returns their number. `columns` must come from code, never from a file. */
+export function insertTableRows(
   transaction: SqlDatabase,
   table: RecordTable,
   columns: readonly string[],
   rows: readonly TableRow[],
-): Promise<void> {
+): Promise<number> {
   const tuples = rows.map((row) => columns.map((column) => row[column]));
-  await insertJsonTuples(transaction, table, columns, JSON.stringify(tuples));
+  return insertJsonTuples(transaction, table, { json: JSON.stringify(tuples), columns });
 }
 
-/** Unlike `insertFixes`, this keeps each fix's id. */
-export async function insertFixTuples(
+/** Inserts the fix tuples under the `rows` key of `batchJson`, with their ids, and returns their number. */
+export function insertFixBatch(
   transaction: SqlDatabase,
   lineId: string,
-  tuples: readonly FixTuple[],
-): Promise<void> {
-  await insertJsonTuples(transaction, "fixes", FIX_TUPLE_COLUMNS, JSON.stringify(tuples), {
-    lineId,
+  batchJson: string,
+): Promise<number> {
+  return insertJsonTuples(transaction, "fixes", {
+    json: batchJson,
+    path: "$.rows",
+    columns: FIX_TUPLE_COLUMNS,
+    constantValues: { lineId },
   });
 }

@@ -109,12 +109,10 @@ export function createStagingWriter(database: SqlDatabase): StagingWriter {
       for (const [table, batch] of batchesByTable) {
         if (batch.length < minLength) continue;
         batchesByTable.delete(table);
-        await insertJsonTuples(
-          database,
-          `staging.${table}`,
-          batch.columns,
-          `[${batch.tuples.join()}]`,
-        );
+        await insertJsonTuples(database, `staging.${table}`, {
+          json: `[${batch.tuples.join()}]`,
+          columns: batch.columns,
+        });
       }
     },
   };

@@ -33,26 +33,34 @@ export async function upsertRow<Row extends ColumnValues<Row> & { id: string }>(
   );
 }
 
+interface JsonTuples {
+  json: string;
+  /** The JSON path of an array of arrays in `json`. The default is the root. */
+  path?: string;
+  /** The column for each position of a tuple. */
+  columns: readonly string[];
+  /** Further columns, with one value for all rows. */
+  constantValues?: Record<string, SqlValue>;
+}
+
 /**
- * Inserts many rows in one native call. `tuplesJson` is an array of arrays, each in the order of `columns`.
- * It is bound as bytes, which need no conversion, and each tuple is parsed once instead of per column.
+ * Inserts many rows in one native call, and returns their number.
+ * `json` is bound as bytes, which need no conversion, and each tuple is parsed once instead of per column.
  */
-export async function insertJsonTuples(
+export function insertJsonTuples(
   database: SqlDatabase,
   table: string,
-  columns: readonly string[],
-  tuplesJson: string,
-  constantValues: Record<string, SqlValue> = {},
-): Promise<void> {
+  { json, path = "$", columns, constantValues = {} }: JsonTuples,
+): Promise<number> {
   const constantColumns = Object.keys(constantValues);
   const expressions = [
     ...constantColumns.map(() => "?"),
     ...columns.map((_, index) => `tuple ->> '$[${index}]'`),
   ];
-  await database.runStatement(
-    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(? AS TEXT)))
+  return database.runStatement(
+    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(? AS TEXT), ?))
      INSERT INTO ${table} (${[...constantColumns, ...columns].join()}) SELECT ${expressions.join()} FROM tuples`,
-    [new TextEncoder().encode(tuplesJson), ...Object.values(constantValues)],
+    [new TextEncoder().encode(json), path, ...Object.values(constantValues)],
   );
 }
 

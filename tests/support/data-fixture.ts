@@ -1,3 +1,4 @@
+import { inspectBackup, restoreBackup } from "@/lib/backup/restore-backup";
 import { createBackupFile } from "@/lib/backup/write-backup";
 import { HISTORY_TABLES } from "@/lib/database/history-tables";
 import { createExportFile } from "@/lib/export/create-export-file";
@@ -55,6 +56,12 @@ export function offerFile(fixture, text) {
 export async function pickFile(fixture, text) {
   offerFile(fixture, text);
   return (await fixture.device.fileService.pickFiles({ allowsMultiple: false }))[0];
+}
+
+export async function restoreText(fixture, text, monitor) {
+  const { dispatch } = fixture.runtime.store;
+  const inspection = await dispatch(inspectBackup(await pickFile(fixture, text)));
+  await dispatch(restoreBackup(inspection, monitor));
 }
 
 /** Returns every row of every table, by table name. */

@@ -2,9 +2,8 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import { restoreBackup } from "@/lib/backup/restore-backup";
 import { createAppRuntime } from "@/lib/runtime/app-runtime";
-import { dumpHistory, pickFile } from "@/tests/support/data-fixture";
+import { dumpHistory, restoreText } from "@/tests/support/data-fixture";
 import { createRuntimeFixture, createTestDevice } from "@/tests/support/runtime-fixture";
 
 const readFixtureFile = (name) =>
@@ -17,8 +16,7 @@ async function openVersion1Database() {
 
 async function restoreVersion1Backup() {
   const fixture = await createRuntimeFixture();
-  const file = await pickFile(fixture, readFixtureFile("backup-v1.jsonl"));
-  await fixture.runtime.store.dispatch(restoreBackup(file));
+  await restoreText(fixture, readFixtureFile("backup-v1.jsonl"));
   return fixture;
 }
 

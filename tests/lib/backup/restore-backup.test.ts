@@ -1,5 +1,5 @@
 import { ROW_SCHEMAS } from "@/lib/backup/backup-format";
-import { restoreBackup } from "@/lib/backup/restore-backup";
+import { inspectBackup, restoreBackup } from "@/lib/backup/restore-backup";
 import { FIX_TUPLE_COLUMNS } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES } from "@/lib/database/history-tables";
 import { findInterruptedLine } from "@/lib/recording/interrupted-line";
@@ -7,6 +7,7 @@ import {
   createErrandFixture,
   dumpHistory,
   pickFile,
+  restoreText,
   runSql,
   writeBackupText,
 } from "@/tests/support/data-fixture";
@@ -14,9 +15,8 @@ import { createRuntimeFixture, stayFor, travelTo } from "@/tests/support/runtime
 
 const getSettings = (fixture) => fixture.runtime.store.getState().settings;
 
-async function restoreText(fixture, text, monitor) {
-  await fixture.runtime.store.dispatch(restoreBackup(await pickFile(fixture, text), monitor));
-}
+const reverseKeys = (json) =>
+  JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(json)).reverse()));
 
 async function restoreOnNewDevice(source, options) {
   const target = await createRuntimeFixture(options);
@@ -72,6 +72,25 @@ describe("a round trip", () => {
 
     expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
   });
+
+  test.each([
+    [
+      "a byte order mark, CRLF and blank lines",
+      (text) => `\uFEFF${text.replaceAll("\n", "\r\n\r\n")}`,
+    ],
+    ["spaces after commas", (text) => text.replaceAll(",", ", ")],
+    ["its keys in reverse order", (text) => text.replace(/.+/g, reverseKeys)],
+  ])(
+    "keeps every row of a backup that was saved again with %s",
+    async (_description, transformText) => {
+      const source = await createErrandFixture();
+      const target = await createRuntimeFixture();
+
+      await restoreText(target, transformText(await writeBackupText(source)));
+
+      expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
+    },
+  );
 
   test("stores the settings", async () => {
     const reminders = [{ time: "08:30", days: [1, 2] }];
@@ -180,6 +199,17 @@ describe("a failed restore leaves the history and the settings whole", () => {
   }
 
   test("when the file ends early", () => expectRollback(backupText.slice(0, -200), "trailer"));
+
+  test("when the file loses lines after its inspection", async () => {
+    const { dispatch } = target.runtime.store;
+    const expectedHistory = await dumpHistory(target);
+    const inspection = await dispatch(inspectBackup(await pickFile(target, backupText)));
+    const file = await pickFile(target, backupText.split("\n").slice(0, 3).join("\n"));
+
+    await expect(dispatch(restoreBackup({ ...inspection, file }))).rejects.toThrow("differs");
+
+    expect(await dumpHistory(target)).toEqual(expectedHistory);
+  });
 
   test("when it is cancelled", async () => {
     const controller = new AbortController();

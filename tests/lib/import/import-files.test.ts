@@ -1,7 +1,6 @@
 import { gzipSync } from "node:zlib";
 
 import { formatGpxDocument, generateAndroidDays } from "@/dev/simulation/import-samples";
-import { restoreBackup } from "@/lib/backup/restore-backup";
 import { deleteHistoryRange } from "@/lib/deletion/delete-history";
 import { importFiles } from "@/lib/import/import-files";
 import { MAX_FILE_SIZE_BYTES } from "@/lib/import/limits";
@@ -9,7 +8,7 @@ import { getDayRange } from "@/lib/time/days";
 import {
   createErrandFixture,
   dumpHistory,
-  pickFile,
+  restoreText,
   writeBackupText,
 } from "@/tests/support/data-fixture";
 import {
@@ -240,9 +239,7 @@ test("an imported history survives a backup and a restore", async () => {
   const source = await importIntoEmptyApp(COMMUTE_JSON, WALK_GPX);
   const target = await createRuntimeFixture();
 
-  await target.runtime.store.dispatch(
-    restoreBackup(await pickFile(target, await writeBackupText(source))),
-  );
+  await restoreText(target, await writeBackupText(source));
 
   expect(await dumpHistory(target)).toEqual(await dumpHistory(source));
 });

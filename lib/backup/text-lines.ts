@@ -4,36 +4,28 @@ import type { PickedFile } from "@/lib/services/file-service";
 /** Several times the longest line that the app writes. */
 const MAX_LINE_LENGTH = 4_000_000;
 
-interface JsonLine {
-  /** Undefined for a line that is not JSON or is longer than `MAX_LINE_LENGTH`. */
-  value: unknown;
+interface TextLine {
+  /** Empty for a line that is longer than `MAX_LINE_LENGTH`. */
+  text: string;
   /** True when the file ends inside the line. */
   isUnterminated: boolean;
   bytesRead: number;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Yields the lines of `file` that are not blank. It stops after a line that is too long. */
-export async function* readJsonLines(file: PickedFile): AsyncGenerator<JsonLine, void> {
+export async function* readTextLines(file: PickedFile): AsyncGenerator<TextLine, void> {
   let partialLine = "";
   for await (const { text, bytesRead } of readTextChunks(file)) {
     const lines = text.split("\n");
     lines[0] = partialLine + lines[0];
     partialLine = lines.pop() ?? "";
     for (const line of lines)
-      if (line.trim() !== "") yield { value: parseJson(line), isUnterminated: false, bytesRead };
+      if (line.trim() !== "") yield { text: line, isUnterminated: false, bytesRead };
     if (partialLine.length > MAX_LINE_LENGTH) {
-      yield { value: undefined, isUnterminated: false, bytesRead };
+      yield { text: "", isUnterminated: false, bytesRead };
       return;
     }
   }
   if (partialLine.trim() !== "")
-    yield { value: parseJson(partialLine), isUnterminated: true, bytesRead: file.sizeBytes };
+    yield { text: partialLine, isUnterminated: true, bytesRead: file.sizeBytes };
 }

@@ -1,16 +1,16 @@
-import { dequal } from "dequal";
-
 import type { BackupSettings } from "@/lib/backup/backup-format";
 import { insertBatches } from "@/lib/backup/insert-batches";
 import { type BackupSummary, readBackup } from "@/lib/backup/read-backup";
 import { deleteAllRows, truncateWriteAheadLog } from "@/lib/database/history-tables";
 import { findActiveLine } from "@/lib/database/line-repository";
+import { deleteSettingsJournal, writeSettingsJournal } from "@/lib/database/settings-journal";
 import { rewriteHistory } from "@/lib/deletion/rewrite-history";
 import type { TaskMonitor } from "@/lib/files/task-monitor";
 import { logError } from "@/lib/logging/log-error";
 import { closeLineAtLastFix } from "@/lib/recording/interrupted-line";
 import type { PickedFile } from "@/lib/services/file-service";
 import type { SqlDatabase } from "@/lib/services/sql-database";
+import { rollBackUncommittedSettings } from "@/lib/settings/settings-rollback";
 import type { AppThunk } from "@/lib/store/create-store";
 import { changeSettings } from "@/lib/store/settings-slice";
 
@@ -61,8 +61,6 @@ export function restoreBackup(
   monitor: TaskMonitor = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
-    const previousSettings = getState().settings;
-
     async function replaceContents(transaction: SqlDatabase): Promise<void> {
       await deleteAllRows(transaction);
       await insertBatches(transaction, file, batches, monitor);
@@ -71,16 +69,16 @@ export function restoreBackup(
       if (activeLine) await closeLineAtLastFix(transaction, activeLine);
       // The settings are not in SQLite. Written last, a failure here still rolls the history back.
       await dispatch(restoreSettings(settings));
+      await deleteSettingsJournal(transaction);
     }
 
+    await writeSettingsJournal(database, getState().settings);
     try {
       await dispatch(rewriteHistory(replaceContents));
-    } catch (error) {
-      if (!dequal(getState().settings, previousSettings))
-        await dispatch(changeSettings(previousSettings)).catch(logError);
-      throw error;
     } finally {
+      // First, because it frees the space of a restore that filled the disk.
       await truncateWriteAheadLog(database).catch(logError);
+      await dispatch(rollBackUncommittedSettings()).catch(logError);
     }
   };
 }

@@ -105,6 +105,22 @@ const MIGRATIONS: readonly string[] = [
     skipped INTEGER NOT NULL
   );
   `,
+  `
+  CREATE INDEX hiddenStaysByPlace ON stays (placeId) WHERE hidden;
+
+  -- Covers the report totals, which then read no table row.
+  DROP INDEX tripsByStart;
+  CREATE INDEX tripsByStart ON trips (
+    startAt, hidden, modeUser, modeGuess, modeHint, purpose, distanceM, movingS, startPlaceId, endPlaceId
+  );
+
+  DROP INDEX correctedTripsByPlacePair;
+  CREATE INDEX correctedTripsByPlacePair
+    ON trips (min(startPlaceId, endPlaceId), max(startPlaceId, endPlaceId), modeGuess, startAt, modeUser)
+    WHERE modeUser IS NOT NULL;
+
+  CREATE TABLE settingsJournal (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL);
+  `,
 ];
 
 /** Applies the pending migrations. The caller supplies the transaction. */

@@ -17,6 +17,11 @@ export interface MileageTrip extends Omit<ResolvedTrip, "hidden"> {
   distanceHundredths: number;
 }
 
+/** The `distanceHundredths` of every visible drive, by purpose. */
+interface DriveSummary extends Record<PurposeGroup, number[]> {
+  suggestedDriveCount: number;
+}
+
 const FILTER_CONDITIONS: Record<MileageFilter, string> = {
   all: "mode = 'vehicle'",
   unmarked: "mode = 'vehicle' AND purpose IS NULL",
@@ -27,33 +32,25 @@ const TRIPS_IN_RANGE = "visibleTrips WHERE startAt >= ?1 AND startAt < ?2";
 const DISTANCE_HUNDREDTHS = "CAST(distanceM * 100 / ?3 + 0.5 AS INTEGER)";
 const NO_LIMIT = -1;
 
-/** Returns the `distanceHundredths` of every visible drive. */
-export async function listDriveDistances(
+/** Reads the trips of `range` in one scan. */
+export async function summarizeDrives(
   database: SqlDatabase,
   { range, rateUnit }: MileageScope,
-): Promise<Record<PurposeGroup, number[]>> {
+): Promise<DriveSummary> {
+  const listDistances = (purposeSql: string): string =>
+    `json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose IS ${purposeSql} AND ${FILTER_CONDITIONS.all})`;
   // One JSON value is decoded several times faster than thousands of rows.
-  const [{ distancesJson }] = await database.queryRows<{ distancesJson: string }>(
+  const [{ json }] = await database.queryRows<{ json: string }>(
     `SELECT json_object(
-       'business', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose = 'business'),
-       'personal', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose = 'personal'),
-       'unmarked', json_group_array(${DISTANCE_HUNDREDTHS}) FILTER (WHERE purpose IS NULL)
-     ) AS distancesJson
-     FROM ${TRIPS_IN_RANGE} AND ${FILTER_CONDITIONS.all}`,
+       'business', ${listDistances("'business'")},
+       'personal', ${listDistances("'personal'")},
+       'unmarked', ${listDistances("NULL")},
+       'suggestedDriveCount', count(*) FILTER (WHERE ${FILTER_CONDITIONS.suggested})
+     ) AS json
+     FROM ${TRIPS_IN_RANGE}`,
     [range.startMs, range.endMs, METERS_PER_UNIT[rateUnit]],
   );
-  return JSON.parse(distancesJson);
-}
-
-export async function countSuggestedDrives(
-  database: SqlDatabase,
-  range: TimeRange,
-): Promise<number> {
-  const [{ tripCount }] = await database.queryRows<{ tripCount: number }>(
-    `SELECT count(*) AS tripCount FROM ${TRIPS_IN_RANGE} AND ${FILTER_CONDITIONS.suggested}`,
-    [range.startMs, range.endMs],
-  );
-  return tripCount;
+  return JSON.parse(json);
 }
 
 /** Returns the newest `limit` visible trips that match `filter`, newest first. */

@@ -1,4 +1,5 @@
 import { decodeHiddenFlag, type StoredRow } from "@/lib/database/statements";
+import { HIDDEN_STAY_PLACE_IDS } from "@/lib/database/views";
 import type { Mode, Place, ResolvedTrip } from "@/lib/domain/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
 
@@ -21,7 +22,7 @@ export interface TripGroup {
 const CONCEALED_PLACE_IDS_SQL = `
   SELECT id FROM places
   WHERE category = 'other'
-    AND EXISTS (SELECT 1 FROM stays WHERE placeId = places.id)
+    AND id IN ${HIDDEN_STAY_PLACE_IDS}
     AND NOT EXISTS (SELECT 1 FROM visibleStays WHERE placeId = places.id)`;
 
 /** Returns every place that is not concealed, with the number of its visible stays. */

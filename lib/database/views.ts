@@ -1,9 +1,12 @@
+/** Few places have a hidden stay, so testing this first spares most trips the other lookups. */
+export const HIDDEN_STAY_PLACE_IDS = "(SELECT placeId FROM stays WHERE hidden)";
+
 /**
  * A trip's end is concealed when its stay is hidden. Across a pause or a line end it has no stay,
  * and the nearest stay decides, if that is at the same place with no trip in between. Home and Work
  * are exempt from this second rule, because line ends are often their only visits.
  */
-const IS_ORIGIN_CONCEALED = `coalesce(
+const IS_ORIGIN_CONCEALED = `trip.startPlaceId IN ${HIDDEN_STAY_PLACE_IDS} AND coalesce(
   (SELECT hidden FROM stays WHERE id = trip.fromStayId),
   (
     SELECT CASE WHEN stay.hidden AND placeId = trip.startPlaceId THEN
@@ -14,7 +17,7 @@ const IS_ORIGIN_CONCEALED = `coalesce(
 )`;
 
 /** The counterpart of `IS_ORIGIN_CONCEALED`. */
-const IS_DESTINATION_CONCEALED = `coalesce(
+const IS_DESTINATION_CONCEALED = `trip.endPlaceId IN ${HIDDEN_STAY_PLACE_IDS} AND coalesce(
   (SELECT hidden FROM stays WHERE id = trip.toStayId),
   (
     SELECT CASE WHEN stay.hidden AND placeId = trip.endPlaceId THEN

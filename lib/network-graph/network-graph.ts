@@ -18,9 +18,9 @@ function estimateVisits({ visitCount, tripCount }: GraphNode): number {
 function buildNodes(places: readonly PlaceUsage[], tripGroups: readonly TripGroup[]): GraphNode[] {
   const tripCounts = new Map<string | null, number>();
   for (const { originPlaceId, destinationPlaceId, tripCount } of tripGroups) {
-    for (const placeId of new Set([originPlaceId, destinationPlaceId])) {
-      tripCounts.set(placeId, (tripCounts.get(placeId) ?? 0) + tripCount);
-    }
+    tripCounts.set(originPlaceId, (tripCounts.get(originPlaceId) ?? 0) + tripCount);
+    if (destinationPlaceId !== originPlaceId)
+      tripCounts.set(destinationPlaceId, (tripCounts.get(destinationPlaceId) ?? 0) + tripCount);
   }
   return places
     .map(({ visitCount, ...place }) => ({

@@ -4,12 +4,11 @@
  */
 import type { Database } from "@/lib/database/database";
 import {
-  countSuggestedDrives,
-  listDriveDistances,
   listMileageTrips,
   type MileageFilter,
   type MileageTrip,
   type PurposeGroup,
+  summarizeDrives,
 } from "@/lib/database/mileage-repository";
 import { loadPlacesById } from "@/lib/database/place-repository";
 import type { Place } from "@/lib/domain/types";
@@ -94,10 +93,13 @@ export function loadMileageLog(
   const range = getPeriodRange(period);
   const computeAmount = createAmountCalculator(mileageRate);
   return database.runExclusively(async (connection) => {
-    const { business, personal, unmarked } = await listDriveDistances(connection, {
-      range,
-      rateUnit,
-    });
+    const { business, personal, unmarked, suggestedDriveCount } = await summarizeDrives(
+      connection,
+      {
+        range,
+        rateUnit,
+      },
+    );
     return {
       totals: {
         business: sumDrives(business, computeAmount),
@@ -105,7 +107,7 @@ export function loadMileageLog(
         unmarked: sumDrives(unmarked, computeAmount),
       },
       driveCount: business.length + personal.length + unmarked.length,
-      suggestedDriveCount: await countSuggestedDrives(connection, range),
+      suggestedDriveCount,
       entries: await loadMileageEntries(connection, request),
     };
   });

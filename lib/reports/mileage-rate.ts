@@ -4,6 +4,8 @@ import { parseDecimalInput } from "@/lib/i18n/decimal-input";
 import { MAX_MILEAGE_RATE, settingsSchema } from "@/lib/settings/settings-schema";
 
 const MIN_RATE_FRACTION_DIGITS = 2;
+/** A rate has at most three fraction digits, so this multiple of it is an integer. */
+const RATE_SCALE = 1000;
 
 type RateInputError = "notNumber" | "outOfRange" | "tooPrecise";
 type RateInputResult = { rate: string | null; error: null } | { error: RateInputError };
@@ -29,16 +31,9 @@ export function parseRateInput(text: string): RateInputResult {
 /** Returns distance × rate, rounded half up. Distance and amount are both in hundredths. */
 export type AmountCalculator = (distanceHundredths: number) => number;
 
-/** Returns null without a `rate`. The calculator is memoized, because most distances recur. */
+/** Returns null without a `rate`. The product of the two integers is exact. */
 export function createAmountCalculator(rate: string | null): AmountCalculator | null {
   if (rate === null) return null;
-  const decimalRate = new Decimal(rate);
-  const amountsByDistance = new Map<number, number>();
-  return (distanceHundredths) => {
-    const amountHundredths =
-      amountsByDistance.get(distanceHundredths) ??
-      decimalRate.times(distanceHundredths).toDecimalPlaces(0, Decimal.ROUND_HALF_UP).toNumber();
-    amountsByDistance.set(distanceHundredths, amountHundredths);
-    return amountHundredths;
-  };
+  const scaledRate = new Decimal(rate).times(RATE_SCALE).toNumber();
+  return (distanceHundredths) => Math.round((distanceHundredths * scaledRate) / RATE_SCALE);
 }

@@ -12,6 +12,7 @@ import { connectReminders } from "@/lib/reminders/connect-reminders";
 import { connectRecorder } from "@/lib/runtime/connect-recorder";
 import { readDeviceState, watchDeviceState } from "@/lib/runtime/device-state";
 import type { DeviceServices } from "@/lib/services/device-services";
+import { rollBackUncommittedSettings } from "@/lib/settings/settings-rollback";
 import { buildInitialSettings } from "@/lib/settings/settings-schema";
 import { readStoredSettings } from "@/lib/settings/settings-storage";
 import { type AppStore, createStore, type RootState } from "@/lib/store/create-store";
@@ -65,6 +66,7 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
   await services.fileService.clearTemporaryFiles().catch(logError);
 
   const core = await createRuntimeCore(services);
+  await core.store.dispatch(rollBackUncommittedSettings()).catch(logError);
   syncDisplaySettings(core);
   watchDeviceState(services, core.store);
   const recorder = await connectRecorder(core);

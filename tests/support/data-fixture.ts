@@ -29,6 +29,8 @@ export async function createErrandFixture(options) {
   return fixture;
 }
 
+export const getSettings = (fixture) => fixture.runtime.store.getState().settings;
+
 export const runSql = (fixture, sql, parameters) =>
   fixture.runtime.database.runStatement(sql, parameters);
 

@@ -17,27 +17,29 @@ const INCOMPLETE_MARKUP_PATTERN = /^<(?:!--|!\[CDATA\[|\?|!DOCTYPE|[^<]*$)/;
 
 interface XmlHandlers {
   /** Returns true to receive the element in `onElement`. Its descendants are then not reported. */
-  onStartTag(localName: string, depth: number): boolean;
+  onStartTag(localName: string, depth: number, tagXml: string): boolean;
   onElement(xml: string): void;
+  /** Called for each element that `onStartTag` declined. */
+  onEndTag(depth: number): void;
 }
 
 /**
  * Cuts selected elements out of an XML document, for a parser that cannot stream.
  * It checks that every tag of the document is well formed and matched, and expands no entity.
  */
-export function createXmlScanner({ onStartTag, onElement }: XmlHandlers): Scanner {
+export function createXmlScanner({ onStartTag, onElement, onEndTag }: XmlHandlers): Scanner {
   const openNames: string[] = [];
   let pendingText = "";
   let scanIndex = 0;
   let isRootClosed = false;
   let selection: { startIndex: number; depth: number } | null = null;
 
-  function openElement(name: string, startIndex: number): void {
+  function openElement(name: string, tagXml: string): void {
     if (isRootClosed) throw new ImportError("malformed", `<${name}> follows the root element`);
     const depth = openNames.length;
     assertNestingDepth(openNames.push(name));
-    if (selection === null && onStartTag(name.slice(name.indexOf(":") + 1), depth))
-      selection = { startIndex, depth };
+    if (selection === null && onStartTag(name.slice(name.indexOf(":") + 1), depth, tagXml))
+      selection = { startIndex: scanIndex - tagXml.length, depth };
   }
 
   function closeElement(name: string): void {
@@ -45,7 +47,8 @@ export function createXmlScanner({ onStartTag, onElement }: XmlHandlers): Scanne
     if (name !== openName)
       throw new ImportError("malformed", `</${name}> does not match <${openName ?? ""}>`);
     isRootClosed = openNames.length === 0;
-    if (selection?.depth !== openNames.length) return;
+    if (selection === null) return onEndTag(openNames.length);
+    if (selection.depth !== openNames.length) return;
     onElement(pendingText.slice(selection.startIndex, scanIndex));
     selection = null;
   }
@@ -65,8 +68,8 @@ export function createXmlScanner({ onStartTag, onElement }: XmlHandlers): Scanne
     const match = MARKUP_PATTERN.exec(pendingText);
     if (match === null) return false;
     scanIndex = MARKUP_PATTERN.lastIndex;
-    const [, startName, selfClosingSlash, endName] = match;
-    if (startName) openElement(startName, match.index);
+    const { 0: tagXml, 1: startName, 2: selfClosingSlash, 3: endName } = match;
+    if (startName) openElement(startName, tagXml);
     if (selfClosingSlash || endName) closeElement(endName ?? startName);
     return true;
   }

@@ -76,6 +76,13 @@ test.each([
     "a nested accuracy extension",
     WALK_GPX.replace(/<accuracy>(\d+)<\/accuracy>/g, "<x:a><x:hAcc>$1</x:hAcc></x:a>"),
   ],
+  [
+    "an extension that has its own time and elevation",
+    WALK_GPX.replaceAll(
+      "<ele>",
+      "<extensions><x:time>0</x:time><x:ele>1</x:ele></extensions><ele>",
+    ),
+  ],
   ["points in reverse order", formatGpxDocument([[...WALK].reverse()])],
   ["segments that repeat earlier points", formatGpxDocument([WALK.slice(0, 40), WALK])],
   ["empty tracks and segments", formatGpxDocument([], [[], WALK, []])],

@@ -6,6 +6,7 @@ function scanPoints(text, chunkLength = text.length) {
   const scanner = createXmlScanner({
     onStartTag: (localName) => localName === "point",
     onElement: (xml) => elements.push(xml),
+    onEndTag: () => undefined,
   });
   for (let index = 0; index < text.length; index += chunkLength)
     scanner.scanChunk(text.slice(index, index + chunkLength));

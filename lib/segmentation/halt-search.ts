@@ -63,9 +63,12 @@ function findDeparture(fixes: readonly RawFix[], startIndex: number, center: Coo
 
 /** Returns the first index in `range` at which movement ceased, or null. */
 function findStandstill(fixes: readonly RawFix[], range: HaltRange): number | null {
+  let laterIndex = range.arrivalIndex;
   for (let index = range.arrivalIndex; index < range.departureIndex; index += 1) {
     const fix = fixes[index];
-    const laterFix = fixes.find(({ t }) => t >= fix.t + STANDSTILL_WINDOW_MS);
+    while (laterIndex < fixes.length && fixes[laterIndex].t < fix.t + STANDSTILL_WINDOW_MS)
+      laterIndex += 1;
+    const laterFix = fixes.at(laterIndex);
     if (laterFix && measureStep(fix, laterFix).speedMps < MIN_MOVING_SPEED_MPS)
       return findApproachEnd(fixes, index, laterFix);
   }

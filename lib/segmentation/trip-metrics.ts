@@ -3,6 +3,7 @@ import { computeDistanceM } from "@/lib/geo/distance";
 import {
   createDisplacement,
   type Displacement,
+  exceedsPositionNoise,
   extendDisplacement,
 } from "@/lib/segmentation/drift";
 import { findModeHint, guessMode } from "@/lib/segmentation/mode-classification";
@@ -21,6 +22,7 @@ export interface TripTotals {
   firstFix: RawFix;
   lastFix: RawFix;
   distanceM: number;
+  /** Tracked only until it exceeds position noise. */
   displacement: Displacement;
   /** Covers the trip up to `lastSampledFix`. */
   speedProfile: SpeedProfile;
@@ -39,13 +41,15 @@ export function createTripTotals(firstFix: RawFix): TripTotals {
 }
 
 export function addTripFix(totals: TripTotals, fix: RawFix): TripTotals {
-  const { lastFix, speedProfile, lastSampledFix } = totals;
+  const { lastFix, displacement, speedProfile, lastSampledFix } = totals;
   const isSampleDue = fix.t - lastSampledFix.t >= MIN_SPEED_SAMPLE_MS;
   return {
     firstFix: totals.firstFix,
     lastFix: fix,
     distanceM: totals.distanceM + computeDistanceM(lastFix, fix),
-    displacement: extendDisplacement(totals.displacement, lastFix, fix),
+    displacement: exceedsPositionNoise(displacement)
+      ? displacement
+      : extendDisplacement(displacement, lastFix, fix),
     speedProfile: isSampleDue ? addSpeedSample(speedProfile, lastSampledFix, fix) : speedProfile,
     lastSampledFix: isSampleDue ? fix : lastSampledFix,
   };

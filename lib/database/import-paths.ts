@@ -3,44 +3,58 @@ import type { StagingRows } from "@/lib/database/import-staging";
 import { E7_PER_DEGREE } from "@/lib/import/parsing/values";
 import type { PathPoint } from "@/lib/import/types";
 import type { SqlDatabase } from "@/lib/services/sql-database";
-import { SECOND_MS } from "@/lib/time/durations";
+
+/** SQLite finds an array element by counting from the start, so a long path is split. */
+const MAX_ROW_POINT_COUNT = 64;
 
 /** `points` must not be empty. Google's coordinates have at most seven decimals, so none is lost. */
-export function encodePath(points: readonly PathPoint[]): StagingRows["paths"] {
+function encodePathRow(points: readonly PathPoint[], firstOrdinal: number): StagingRows["paths"] {
   const { t } = points[0];
   const latE7 = Math.round(points[0].lat * E7_PER_DEGREE);
   const lonE7 = Math.round(points[0].lon * E7_PER_DEGREE);
   return {
+    firstOrdinal,
     t,
     latE7,
     lonE7,
-    offsets: points.map((point) => [
-      (point.t - t) / SECOND_MS,
-      Math.round(point.lat * E7_PER_DEGREE) - latE7,
-      Math.round(point.lon * E7_PER_DEGREE) - lonE7,
-    ]),
+    timeOffsets: points.map((point) => point.t - t),
+    latOffsets: points.map((point) => Math.round(point.lat * E7_PER_DEGREE) - latE7),
+    lonOffsets: points.map((point) => Math.round(point.lon * E7_PER_DEGREE) - lonE7),
   };
+}
+
+export function encodePath(
+  points: readonly PathPoint[],
+  firstOrdinal: number,
+): StagingRows["paths"][] {
+  const rows: StagingRows["paths"][] = [];
+  for (let index = 0; index < points.length; index += MAX_ROW_POINT_COUNT)
+    rows.push(
+      encodePathRow(points.slice(index, index + MAX_ROW_POINT_COUNT), firstOrdinal + index),
+    );
+  return rows;
 }
 
 /** Decodes the staged paths into one table by time, without exact repeats. `ordinal` keeps the file's order. */
 export async function poolPathPoints(database: SqlDatabase): Promise<void> {
   await database.runStatement(
-    `INSERT OR IGNORE INTO staging.pathPoints (t, latE7, lonE7, ordinal)
-     SELECT t + CAST(round((value ->> 0) * ${SECOND_MS}) AS INTEGER), latE7 + (value ->> 1), lonE7 + (value ->> 2), firstOrdinal + key
-     FROM (
-       SELECT *, sum(json_array_length(offsets)) OVER (ORDER BY rowid) - json_array_length(offsets) AS firstOrdinal
+    `WITH parsedPaths AS MATERIALIZED (
+       SELECT firstOrdinal, t, latE7, lonE7, timeOffsets, jsonb(latOffsets) AS latOffsets, jsonb(lonOffsets) AS lonOffsets
        FROM staging.paths
-     ) CROSS JOIN json_each(offsets)`,
+     )
+     INSERT OR IGNORE INTO staging.pathPoints (t, latE7, lonE7, ordinal)
+     SELECT t + value, latE7 + (latOffsets ->> key), lonE7 + (lonOffsets ->> key), firstOrdinal + key
+     FROM parsedPaths CROSS JOIN json_each(timeOffsets)`,
   );
 }
 
-/** `json` holds rows of `pathPoints` as `[t, latE7, lonE7]`. */
+/** `json` holds the columns `t`, `latE7` and `lonE7` of `pathPoints` as three arrays. */
 export function decodePathPoints(json: string): PathPoint[] {
-  const tuples: number[][] = JSON.parse(json);
-  return tuples.map((tuple) => ({
-    t: tuple[0],
-    lat: tuple[1] / E7_PER_DEGREE,
-    lon: tuple[2] / E7_PER_DEGREE,
+  const [times, latsE7, lonsE7]: number[][] = JSON.parse(json);
+  return times.map((t, index) => ({
+    t,
+    lat: latsE7[index] / E7_PER_DEGREE,
+    lon: lonsE7[index] / E7_PER_DEGREE,
   }));
 }
 

@@ -99,10 +99,10 @@ export async function* readStagedRecords(
      ) FROM staging.activities
      ORDER BY startMs, isNested, endMs DESC, ordinal`,
     `record, iif(kind = 'activity', (
-       SELECT json_group_array(json_array(t, latE7, lonE7)) FROM (
+       SELECT json_array(json_group_array(t), json_group_array(latE7), json_group_array(lonE7)) FROM (
          SELECT * FROM staging.pathPoints WHERE t BETWEEN page.startMs AND page.endMs ORDER BY t, ordinal
        )
-     ), '[]') AS pathJson`,
+     ), '[[],[],[]]') AS pathJson`,
   );
   for await (const rows of pages)
     yield rows.map((row) => ({

@@ -16,7 +16,7 @@ const CREATE_TABLES_SQL = `
     PRIMARY KEY (trackId, t, ordinal)
   ) WITHOUT ROWID;
   CREATE TABLE staging.acceptedTimes (lineId, firstFixId, trackId, times);
-  CREATE TABLE staging.paths (t, latE7, lonE7, offsets);
+  CREATE TABLE staging.paths (firstOrdinal, t, latE7, lonE7, timeOffsets, latOffsets, lonOffsets);
   CREATE TABLE staging.pathPoints (t, latE7, lonE7, ordinal, PRIMARY KEY (t, latE7, lonE7)) WITHOUT ROWID;
   CREATE TABLE staging.visits (kind, startMs, endMs, center, name, category, googlePlaceId, isNested);
   CREATE TABLE staging.activities (kind, startMs, endMs, start, end, distanceM, mode, waypoints);
@@ -36,10 +36,14 @@ const CREATE_TABLES_SQL = `
 
 /** Paths are most of a Timeline export. Offsets from their first point halve the text that is staged. */
 interface EncodedPath {
+  /** The position of its first point among all path points of the file. */
+  firstOrdinal: number;
   t: number;
   latE7: number;
   lonE7: number;
-  offsets: [seconds: number, latE7: number, lonE7: number][];
+  timeOffsets: number[];
+  latOffsets: number[];
+  lonOffsets: number[];
 }
 
 /** The row type of each staging table. */

@@ -23,6 +23,8 @@ function createStagingSink(
   { writer, summary, nowMs }: ImportSession,
   state: ReadState,
 ): RecordSink {
+  let pathPointCount = 0;
+
   function isUsableFix(fix: RawFix | null): fix is RawFix {
     return fix !== null && fix.t <= nowMs && hasAcceptableAccuracy(fix);
   }
@@ -35,7 +37,8 @@ function createStagingSink(
   return {
     addPath(fixes) {
       const usableFixes = fixes.filter(isUsableFix);
-      if (usableFixes.length > 0) writer.addRow("paths", encodePath(usableFixes));
+      for (const row of encodePath(usableFixes, pathPointCount)) writer.addRow("paths", row);
+      pathPointCount += usableFixes.length;
     },
 
     addTrackPoint(fix, trackId, segmentId) {

@@ -26,7 +26,8 @@ export function parseText(value: unknown): string | null {
 }
 
 export function parseNumber(value: unknown): number | null {
-  const number = typeof value === "number" ? value : Number(parseText(value) ?? NaN);
+  if (typeof value !== "number" && (typeof value !== "string" || value.trim() === "")) return null;
+  const number = +value;
   return Number.isFinite(number) ? number : null;
 }
 
@@ -105,16 +106,18 @@ interface FixMeasurements {
 export function buildFix(
   t: number | null,
   coordinate: Coordinate | null,
-  { accuracy, speed, altitude }: FixMeasurements = {},
+  measurements?: FixMeasurements,
 ): RawFix | null {
   if (t === null || coordinate === null) return null;
+  const { lat, lon } = coordinate;
+  if (!measurements) return { t, lat, lon, accuracyM: null, speedMps: null, altitudeM: null };
   return {
     t,
-    lat: coordinate.lat,
-    lon: coordinate.lon,
+    lat,
+    lon,
     // In a file, an accuracy of 0 means "unknown".
-    accuracyM: parseMagnitude(accuracy) || null,
-    speedMps: parseMagnitude(speed),
-    altitudeM: parseNumber(altitude),
+    accuracyM: parseMagnitude(measurements.accuracy) || null,
+    speedMps: parseMagnitude(measurements.speed),
+    altitudeM: parseNumber(measurements.altitude),
   };
 }

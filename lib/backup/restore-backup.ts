@@ -1,7 +1,7 @@
 import type { BackupSettings } from "@/lib/backup/backup-format";
 import { insertBatches } from "@/lib/backup/insert-batches";
 import { type BackupSummary, readBackup } from "@/lib/backup/read-backup";
-import { deleteAllRows, truncateWriteAheadLog } from "@/lib/database/history-tables";
+import { replaceAllRows, truncateWriteAheadLog } from "@/lib/database/history-tables";
 import { findActiveLine } from "@/lib/database/line-repository";
 import { deleteSettingsJournal, writeSettingsJournal } from "@/lib/database/settings-journal";
 import { rewriteHistory } from "@/lib/deletion/rewrite-history";
@@ -61,8 +61,7 @@ export function restoreBackup(
   monitor: TaskMonitor = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
-    async function replaceContents(transaction: SqlDatabase): Promise<void> {
-      await deleteAllRows(transaction);
+    async function insertContents(transaction: SqlDatabase): Promise<void> {
       await insertBatches(transaction, file, batches, monitor);
       // A backup made during a recording holds an active line, which must not resume by itself.
       const activeLine = await findActiveLine(transaction);
@@ -74,7 +73,7 @@ export function restoreBackup(
 
     await writeSettingsJournal(database, getState().settings);
     try {
-      await dispatch(rewriteHistory(replaceContents));
+      await dispatch(rewriteHistory(() => replaceAllRows(database, insertContents)));
     } finally {
       // First, because it frees the space of a restore that filled the disk.
       await truncateWriteAheadLog(database).catch(logError);

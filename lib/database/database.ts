@@ -8,6 +8,8 @@ import type { SqlDatabase } from "@/lib/services/sql-database";
 export interface Database extends SqlDatabase {
   /** `work` must use only `transaction`: a call on the queued database would wait for `work` itself. */
   runTransaction<Result>(work: (transaction: SqlDatabase) => Promise<Result>): Promise<Result>;
+  /** As `runTransaction`, but foreign keys are neither checked nor cascaded. */
+  runUncheckedTransaction(work: (transaction: SqlDatabase) => Promise<void>): Promise<void>;
   /** Runs `work` with no other statement in between, and without a transaction. The same restriction applies. */
   runExclusively<Result>(work: (connection: SqlDatabase) => Promise<Result>): Promise<Result>;
 }
@@ -39,6 +41,18 @@ async function runInTransaction<Result>(
   }
 }
 
+async function runInUncheckedTransaction(
+  connection: SqlDatabase,
+  work: (transaction: SqlDatabase) => Promise<void>,
+): Promise<void> {
+  await connection.executeScript("PRAGMA foreign_keys = OFF");
+  try {
+    await runInTransaction(connection, work);
+  } finally {
+    await connection.executeScript("PRAGMA foreign_keys = ON");
+  }
+}
+
 /** Configures `connection` and migrates it to the current schema. */
 export async function openDatabase(connection: SqlDatabase): Promise<Database> {
   const enqueue = pLimit(1);
@@ -50,6 +64,7 @@ export async function openDatabase(connection: SqlDatabase): Promise<Database> {
     runStatement: (sql, parameters) => enqueue(() => connection.runStatement(sql, parameters)),
     queryRows: (sql, parameters) => enqueue(() => connection.queryRows(sql, parameters)),
     runTransaction: (work) => enqueue(() => runInTransaction(connection, work)),
+    runUncheckedTransaction: (work) => enqueue(() => runInUncheckedTransaction(connection, work)),
     runExclusively: (work) => enqueue(() => work(connection)),
   };
 }

@@ -15,19 +15,18 @@ export type RecordTable = (typeof RECORD_TABLES)[number];
 export const HISTORY_TABLES = [...RECORD_TABLES, "fixes"] as const;
 export type HistoryTable = (typeof HISTORY_TABLES)[number];
 
-/** With foreign keys on, DELETE visits each of millions of rows, whereas DROP frees whole pages. */
-async function recreateFixesTable(transaction: SqlDatabase): Promise<void> {
-  const definitions = await transaction.queryRows<{ sql: string }>(
-    "SELECT sql FROM sqlite_schema WHERE tbl_name = 'fixes' AND sql IS NOT NULL ORDER BY rowid",
-  );
-  await transaction.executeScript("DROP TABLE main.fixes");
-  for (const { sql } of definitions) await transaction.executeScript(sql);
-}
-
-export async function deleteAllRows(transaction: SqlDatabase): Promise<void> {
-  await recreateFixesTable(transaction);
-  for (const table of [...RECORD_TABLES].reverse())
-    await transaction.runStatement(`DELETE FROM ${table}`);
+/**
+ * Deletes every row and runs `insertRows`, whose references must be valid, in one transaction.
+ * With foreign keys on, SQLite would visit each of millions of fixes instead of freeing whole pages.
+ */
+export function replaceAllRows(
+  database: Database,
+  insertRows?: (transaction: SqlDatabase) => Promise<void>,
+): Promise<void> {
+  return database.runUncheckedTransaction(async (transaction) => {
+    for (const table of HISTORY_TABLES) await transaction.runStatement(`DELETE FROM ${table}`);
+    await insertRows?.(transaction);
+  });
 }
 
 /** Empties the write-ahead log, which holds earlier versions of changed pages. */

@@ -57,10 +57,11 @@ export function insertJsonTuples(
     ...constantColumns.map(() => "?"),
     ...columns.map((_, index) => `tuple ->> '$[${index}]'`),
   ];
+  // OFFSET keeps SQLite from flattening the subquery, which would repeat `jsonb` for each column.
   return database.runStatement(
-    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(CAST(? AS TEXT), ?))
-     INSERT INTO ${table} (${[...constantColumns, ...columns].join()}) SELECT ${expressions.join()} FROM tuples`,
-    [new TextEncoder().encode(json), path, ...Object.values(constantValues)],
+    `INSERT INTO ${table} (${[...constantColumns, ...columns].join()}) SELECT ${expressions.join()}
+     FROM (SELECT jsonb(value) AS tuple FROM json_each(CAST(? AS TEXT), ?) LIMIT -1 OFFSET 0)`,
+    [...Object.values(constantValues), new TextEncoder().encode(json), path],
   );
 }
 

@@ -11,9 +11,12 @@ export async function listWorkStays(
 ): Promise<WorkStayRow[]> {
   // One JSON value is decoded several times faster than thousands of rows.
   const [{ staysJson }] = await database.queryRows<{ staysJson: string }>(
-    `SELECT json_group_array(json_array(placeId, arrivedAt, leftAt) ORDER BY arrivedAt) AS staysJson
-     FROM visibleStays
-     WHERE placeId IN (SELECT id FROM places WHERE category = 'work') AND ${STAY_OVERLAP_CONDITION}`,
+    `SELECT json_group_array(json_array(placeId, arrivedAt, leftAt)) AS staysJson
+     FROM (
+       SELECT placeId, arrivedAt, leftAt FROM visibleStays
+       WHERE placeId IN (SELECT id FROM places WHERE category = 'work') AND ${STAY_OVERLAP_CONDITION}
+       ORDER BY arrivedAt
+     )`,
     [range.startMs, range.endMs],
   );
   return JSON.parse(staysJson);

@@ -1,10 +1,11 @@
+import type { Database } from "@/lib/database/database";
 import {
   deleteLinesStartingIn,
   deleteUnreferencedPlaces,
   listUnusedPlaceIds,
   resetPlaceCreationTimes,
 } from "@/lib/database/deletion-repository";
-import { compactDatabase, deleteAllRows } from "@/lib/database/history-tables";
+import { compactDatabase, replaceAllRows } from "@/lib/database/history-tables";
 import { deletePlaceIfUnused } from "@/lib/database/place-repository";
 import { rewriteHistory } from "@/lib/deletion/rewrite-history";
 import { splitLineAt } from "@/lib/deletion/split-line";
@@ -30,7 +31,7 @@ async function deleteRowsInRange(transaction: SqlDatabase, range: TimeRange): Pr
 
 /** Runs `deleteRows`, then removes what remains of those rows in cached files and in the database file. */
 function eraseRows(
-  deleteRows: (transaction: SqlDatabase) => Promise<void>,
+  deleteRows: (database: Database) => Promise<void>,
   monitor: DeletionMonitor,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services }) => {
@@ -54,13 +55,16 @@ export function deleteHistoryRange(
   range: TimeRange,
   monitor: DeletionMonitor = {},
 ): AppThunk<Promise<void>> {
-  return eraseRows((transaction) => deleteRowsInRange(transaction, range), monitor);
+  return eraseRows(
+    (database) => database.runTransaction((transaction) => deleteRowsInRange(transaction, range)),
+    monitor,
+  );
 }
 
 /** Deletes every row and the cached map tiles. The settings stay. */
 export function deleteAllHistory(monitor: DeletionMonitor = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await services.tileSource.clearCache();
-    await dispatch(eraseRows(deleteAllRows, monitor));
+    await dispatch(eraseRows(replaceAllRows, monitor));
   };
 }

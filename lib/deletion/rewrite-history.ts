@@ -1,6 +1,6 @@
+import type { Database } from "@/lib/database/database";
 import { logError } from "@/lib/logging/log-error";
 import { dismissInterruptedLine, findInterruptedLine } from "@/lib/recording/interrupted-line";
-import type { SqlDatabase } from "@/lib/services/sql-database";
 import type { AppThunk, StoreContext } from "@/lib/store/create-store";
 import { invalidateHistory } from "@/lib/store/history-api";
 
@@ -11,18 +11,18 @@ async function dismissInterruptionNotice({ database, services }: StoreContext): 
 }
 
 /**
- * Runs `changeRows`, which may delete any row, in one transaction, then reloads the screens.
+ * Runs `changeRows`, which may delete any row, then reloads the screens.
  * Rejects while the recorder has a line in memory, because it would write that line's rows again.
  */
 export function rewriteHistory(
-  changeRows: (transaction: SqlDatabase) => Promise<void>,
+  changeRows: (database: Database) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     const { activeLine, hasStorageError } = getState().recording;
     if (activeLine) throw new Error(`Line ${activeLine.id} is still active`);
     if (hasStorageError) throw new Error("The recorder has changes that it could not store");
 
-    await context.database.runTransaction(changeRows);
+    await changeRows(context.database);
     await dismissInterruptionNotice(context).catch(logError);
     dispatch(invalidateHistory());
   };

@@ -91,6 +91,16 @@ describe("a round trip", () => {
     },
   );
 
+  test("leaves no byte of the replaced history in the database file", async () => {
+    const target = await createErrandFixture();
+    const [{ id: lineId }] = await target.queryRows("SELECT id FROM lines");
+
+    await restoreText(target, await writeBackupText(await createRuntimeFixture()));
+
+    const fileText = Buffer.from(target.device.sqlDatabase.exportFile()).toString("latin1");
+    expect(["Clinic", lineId].filter((text) => fileText.includes(text))).toEqual([]);
+  });
+
   test("stores the settings", async () => {
     const reminders = [{ time: "08:30", days: [1, 2] }];
     const settings = { units: "mi", language: "ur", lockOn: true, mileageRate: "0.725", reminders };

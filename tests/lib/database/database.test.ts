@@ -58,6 +58,22 @@ test("deleting a line deletes its fixes, stays and trips", async () => {
   expect(await Promise.all(["fixes", "stays", "trips"].map(countRows))).toEqual([0, 0, 0]);
 });
 
+test.each([
+  ["committed", async () => undefined],
+  ["failed", saveLineAndFail],
+])(
+  "foreign keys are checked again after an unchecked transaction has %s",
+  async (_outcome, work) => {
+    const { database } = (await createRuntimeFixture()).runtime;
+
+    await Promise.allSettled([database.runUncheckedTransaction(work)]);
+
+    await expect(
+      database.runStatement("INSERT INTO pauses VALUES ('absent', 0, 1)"),
+    ).rejects.toThrow("FOREIGN KEY");
+  },
+);
+
 test("a database from a newer release is refused", async () => {
   const { sqlDatabase } = await createTestDevice();
   await sqlDatabase.executeScript("PRAGMA user_version = 999");

@@ -99,6 +99,18 @@ test("path points of one minute keep their order, and lose only exact repeats", 
   ]);
 });
 
+test("a long path keeps every point in order", async () => {
+  const time = new Date(getMarchTime("08:05"));
+  const lats = Array.from({ length: 200 }, (_, index) => (45_900 - index) / 1000);
+  const timelinePath = lats.map((lat) => ({ point: `${lat}°, 4.85°`, time }));
+
+  const { queryRows } = await importSegments({ timelinePath }, COMMUTE_SEGMENTS[2]);
+
+  expect(await queryRows("SELECT lat FROM fixes ORDER BY t, id")).toEqual(
+    lats.map((lat) => ({ lat })),
+  );
+});
+
 test("consecutive activities are trips of one line that share their boundary point", async () => {
   const { summary, countRows } = await importSegments(
     buildAndroidPath(getMarchRange("08:00", "08:20"), HOME, OFFICE),

@@ -70,7 +70,11 @@ export function Calendar({ selectedDayKey, onSelect }: CalendarProps): ReactElem
           onPress={() => shiftPage(1)}
         />
       </View>
-      <SwipeArea testID="calendar-swipe" onSwipe={shiftPage}>
+      <SwipeArea
+        testID="calendar-swipe"
+        onSwipe={shiftPage}
+        className={isMonthPage ? "-mx-2.5" : "mx-0"}
+      >
         {isMonthPage ? (
           <MonthGrid month={month} selectedDayKey={selectedDayKey} onSelect={onSelect} />
         ) : (

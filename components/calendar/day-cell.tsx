@@ -84,7 +84,7 @@ export function DayCell({
       className="min-w-0 flex-1 items-center justify-center py-1.5"
     >
       {isSelected && (
-        <View className="absolute inset-0 rounded-[14px] border-2 border-textPrimary bg-cardBackground" />
+        <View className="absolute inset-x-0.5 inset-y-0 rounded-[14px] border-2 border-textPrimary bg-cardBackground" />
       )}
       {showsWeekday && <WeekdayInitial dayKey={dayKey} />}
       <AppText

@@ -16,7 +16,7 @@ export function WeekStrip(): ReactElement {
     <SwipeArea
       testID="week-swipe"
       onSwipe={(step) => selectDay(shiftDayKey(selectedDayKey, 7 * step))}
-      className="flex-row"
+      className="-mx-2.5 flex-row"
     >
       {dayKeys.map((dayKey) => (
         <DayCell

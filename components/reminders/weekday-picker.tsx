@@ -29,7 +29,7 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   }
 
   return (
-    <View className="mb-2 flex-row">
+    <View className="-mx-2.5 mb-2 flex-row">
       <View className="absolute bottom-[13px] end-[7%] start-[7%] h-1.5 bg-outline" />
       {weekDaysMs.map((dayMs) => {
         const isSelected = days.includes(getDay(dayMs));

@@ -1,4 +1,5 @@
-const MIN_TARGET_SIZE = 48;
+/** Seven days side by side cannot be 48 px wide on a screen of 320 px. */
+const MIN_TARGET_SIZE = { width: 44, height: 48 };
 
 /** Runs in the page. Returns a description of each clipped text, and of each small or unlabelled control. */
 function collectFaults(app, minTargetSize) {
@@ -34,7 +35,10 @@ function collectFaults(app, minTargetSize) {
     const label = control.getAttribute("aria-label") ?? control.textContent;
     if (!label.trim()) faults.push(`Control has no label: ${control.outerHTML.slice(0, 120)}`);
     if (control.tagName === "DIV" && !control.role) faults.push(`Control has no role: ${label}`);
-    if (control.getBoundingClientRect().height < minTargetSize - TOLERANCE)
+    // A drag across the chart selects its bars, so together they are one target.
+    const target = control.closest('[data-testid="chart-bars"]') ?? control;
+    const { width, height } = target.getBoundingClientRect();
+    if (Math.round(width) < minTargetSize.width || height < minTargetSize.height - TOLERANCE)
       faults.push(`Control is too small: ${label}`);
   }
   return faults;

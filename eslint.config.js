@@ -40,6 +40,10 @@ const MISSING_IN_HERMES = [
 
 const RESTRICTED_SYNTAX = [
   {
+    selector: "JSXOpeningElement[name.name=/^(Pressable|TextInput)$/]",
+    message: "A keyboard reaches this behind the app lock; use AppPressable or AppTextInput.",
+  },
+  {
     selector: "Literal[value=/(?=.*\\bshrink\\b)(?=.*\\bgrow\\b)(?=.*\\bbasis-)/]",
     message:
       "Yoga ignores the basis of a lone child that grows and shrinks; replace shrink with max-w-full.",

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LockScreen, PrivacyCover } from "@/components/app-lock/lock-screen";
+import { IsInertContext } from "@/components/ui/inert-controls";
 import { useAppSelector, useRuntime } from "@/hooks/use-runtime";
 import { logError } from "@/lib/logging/log-error";
 
@@ -19,6 +20,7 @@ function useHiddenSnapshot(isHidden: boolean): void {
 export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
   const status = useAppSelector((state) => state.appLock.status);
   const isHidden = status !== "unlocked";
+  const isLocked = isHidden && status !== "covered";
   useHiddenSnapshot(useAppSelector((state) => state.settings.lockOn));
   return (
     <>
@@ -27,11 +29,11 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
         aria-hidden={isHidden}
         style={isHidden ? styles.hidden : styles.visible}
       >
-        {children}
+        <IsInertContext value={isLocked}>{children}</IsInertContext>
       </View>
       {isHidden && (
         <View className="absolute inset-0 bg-screenBackground">
-          {status === "covered" ? <PrivacyCover /> : <LockScreen hasFailed={status === "failed"} />}
+          {isLocked ? <LockScreen hasFailed={status === "failed"} /> : <PrivacyCover />}
         </View>
       )}
     </>

@@ -1,14 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  BackHandler,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -23,6 +16,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText } from "@/components/ui/app-text";
+import { AppPressable } from "@/components/ui/inert-controls";
 import { SheetRegistryContext } from "@/components/ui/sheet-host";
 import { TRANSITION_MS } from "@/constants/motion";
 
@@ -107,7 +101,7 @@ export function Sheet(sheetProps: SheetProps): ReactElement {
           exiting={FadeOut.duration(TRANSITION_MS)}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable
+          <AppPressable
             role="button"
             aria-label={t("common.close")}
             onPress={() => onClose()}

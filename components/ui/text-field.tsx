@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type TextInputProps, View } from "react-native";
 
 import { AppText, useTextStyle } from "@/components/ui/app-text";
 import { mergeClassNames } from "@/components/ui/class-names";
 import { FieldError } from "@/components/ui/field-error";
+import { AppTextInput } from "@/components/ui/inert-controls";
 import { LabeledGroup } from "@/components/ui/labeled-group";
 import { useAppearance } from "@/hooks/use-appearance";
 
@@ -39,7 +40,7 @@ export function TextField({
           (errorMessage || (isFocused && isDestructive)) && "border-2 border-dangerText p-0",
         )}
       >
-        <TextInput
+        <AppTextInput
           {...inputProps}
           aria-label={label}
           placeholderTextColor={palette.textSecondary}

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { type PressableProps } from "react-native";
 
 import { mergeClassNames } from "@/components/ui/class-names";
+import { AppPressable } from "@/components/ui/inert-controls";
 
 /** The base of every control: a 48 dp target with pressed and disabled states. */
 export function Touchable({
@@ -11,7 +12,7 @@ export function Touchable({
   ...pressableProps
 }: PressableProps): ReactElement {
   return (
-    <Pressable
+    <AppPressable
       {...pressableProps}
       role={role}
       disabled={disabled}

@@ -50,6 +50,17 @@ test("an open sheet is neither drawn nor readable behind the lock", async () => 
   expect(screen.getByText("Back to today", { includeHiddenElements: true })).not.toBeVisible();
 });
 
+test("a control behind the lock takes no keyboard focus", async () => {
+  await renderApp(await createLockFixture());
+
+  const startButton = screen.getByRole("button", {
+    name: "Start line",
+    includeHiddenElements: true,
+  });
+
+  expect(startButton).toHaveProp("tabIndex", -1);
+});
+
 test("a link opens behind the lock", async () => {
   const fixture = await createLockFixture();
   const place = await fixture.storePlace(ORIGIN, { name: "Clinic" });

@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { BarPlot, type ChartBar } from "@/components/reports/chart/bar-plot";
 import { TimeAxis, ValueAxis } from "@/components/reports/chart/chart-axes";
 import { useBucketTitle } from "@/components/reports/use-bucket-title";
+import { AppPressable } from "@/components/ui/inert-controls";
 import { LinkRow } from "@/components/ui/list-row";
 import { useAppearance } from "@/hooks/use-appearance";
 import { useHapticFeedback } from "@/hooks/use-haptic-feedback";
@@ -84,9 +85,9 @@ export function BarChart({
           <View collapsable={false} onLayout={handleLayout} className="flex-1">
             <BarPlot bars={bars} ticks={ticks} width={size?.width} selectedIndex={selectedIndex} />
             <TimeAxis bars={bars} barUnit={barUnit} />
-            <View className="absolute inset-0 flex-row">
+            <View testID="chart-bars" className="absolute inset-0 flex-row">
               {bars.map((bar, index) => (
-                <Pressable
+                <AppPressable
                   key={bar.startMs}
                   role="button"
                   aria-label={joinSpokenDetails(getBucketTitle(bar, barUnit), bar.valueLabel)}

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type TextInputProps, View } from "react-native";
 
 import { AppText, useTextStyle } from "@/components/ui/app-text";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { AppTextInput } from "@/components/ui/inert-controls";
 import { useAppearance } from "@/hooks/use-appearance";
 
 interface EmphasisFieldProps {
@@ -45,7 +46,7 @@ export function EmphasisTextField({
     <EmphasisField label={label}>
       <View className="min-h-12 grow">
         {/* Out of the flow, so that the field keeps its width while its text changes. */}
-        <TextInput
+        <AppTextInput
           {...inputProps}
           aria-label={label}
           autoCorrect={false}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { WEEK_ROW_CLASS_NAME } from "@/components/calendar/day-cell";
 import { MonthGrid } from "@/components/calendar/month-grid";
 import { YearGrid } from "@/components/calendar/year-grid";
 import { AppText } from "@/components/ui/app-text";
@@ -70,11 +71,7 @@ export function Calendar({ selectedDayKey, onSelect }: CalendarProps): ReactElem
           onPress={() => shiftPage(1)}
         />
       </View>
-      <SwipeArea
-        testID="calendar-swipe"
-        onSwipe={shiftPage}
-        className={isMonthPage ? "-mx-2.5" : "mx-0"}
-      >
+      <SwipeArea testID="calendar-swipe" onSwipe={shiftPage} className={WEEK_ROW_CLASS_NAME}>
         {isMonthPage ? (
           <MonthGrid month={month} selectedDayKey={selectedDayKey} onSelect={onSelect} />
         ) : (

@@ -17,6 +17,9 @@ const MAX_BAR_MODE_COUNT = 3;
 const MAX_DAY_FONT_SCALE = 1.5;
 const MAX_WEEKDAY_FONT_SCALE = 1.1;
 
+/** Where seven cells of 48 dp do not fit, their row extends into the screen's margins. */
+export const WEEK_ROW_CLASS_NAME = "-mx-2.5 min-[368px]:mx-0";
+
 function ModeBar({ modeDistances }: { modeDistances?: ModeDistance[] }): ReactElement {
   const { palette } = useAppearance();
   return (
@@ -84,7 +87,7 @@ export function DayCell({
       className="min-w-0 flex-1 items-center justify-center py-1.5"
     >
       {isSelected && (
-        <View className="absolute inset-x-0.5 inset-y-0 rounded-[14px] border-2 border-textPrimary bg-cardBackground" />
+        <View className="absolute inset-0 rounded-[14px] border-2 border-textPrimary bg-cardBackground" />
       )}
       {showsWeekday && <WeekdayInitial dayKey={dayKey} />}
       <AppText

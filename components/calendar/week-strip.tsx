@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
-import { DayCell } from "@/components/calendar/day-cell";
+import { DayCell, WEEK_ROW_CLASS_NAME } from "@/components/calendar/day-cell";
+import { mergeClassNames } from "@/components/ui/class-names";
 import { SwipeArea } from "@/components/ui/swipe-area";
 import { useDaySummariesQuery } from "@/hooks/queries/timeline-queries";
 import { useAppSelector } from "@/hooks/use-runtime";
@@ -16,7 +17,7 @@ export function WeekStrip(): ReactElement {
     <SwipeArea
       testID="week-swipe"
       onSwipe={(step) => selectDay(shiftDayKey(selectedDayKey, 7 * step))}
-      className="-mx-2.5 flex-row"
+      className={mergeClassNames(WEEK_ROW_CLASS_NAME, "flex-row")}
     >
       {dayKeys.map((dayKey) => (
         <DayCell

@@ -2,7 +2,7 @@ import { getDay } from "date-fns/getDay";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { WeekdayInitial } from "@/components/calendar/day-cell";
+import { WEEK_ROW_CLASS_NAME, WeekdayInitial } from "@/components/calendar/day-cell";
 import { mergeClassNames } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -29,7 +29,7 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   }
 
   return (
-    <View className="-mx-2.5 mb-2 flex-row">
+    <View className={mergeClassNames(WEEK_ROW_CLASS_NAME, "mb-2 flex-row")}>
       <View className="absolute bottom-[13px] end-[7%] start-[7%] h-1.5 bg-outline" />
       {weekDaysMs.map((dayMs) => {
         const isSelected = days.includes(getDay(dayMs));

@@ -9,8 +9,10 @@ import { createRuntimeFixture, createTestDevice } from "@/tests/support/runtime-
 const readFixtureFile = (name) =>
   fs.readFileSync(path.join(__dirname, "../../fixtures/files", name));
 
-async function openVersion1Database() {
-  const device = await createTestDevice({ databaseBytes: readFixtureFile("database-v1.sqlite") });
+async function openReleasedDatabase(version) {
+  const device = await createTestDevice({
+    databaseBytes: readFixtureFile(`database-v${version}.sqlite`),
+  });
   return (await createAppRuntime(device)).database;
 }
 
@@ -20,8 +22,8 @@ async function restoreVersion1Backup() {
   return fixture;
 }
 
-test("a version 1 database opens whole", async () => {
-  const history = await dumpHistory(await openVersion1Database());
+test.each([1, 2])("a version %d database opens whole", async (version) => {
+  const history = await dumpHistory(await openReleasedDatabase(version));
 
   expect(history).toMatchObject({
     lines: [{ state: "ended", endReason: "user" }],
@@ -41,7 +43,7 @@ test("a version 1 database opens whole", async () => {
 });
 
 test("a version 1 backup restores the rows of the database that it was made from", async () => {
-  const expectedHistory = await dumpHistory(await openVersion1Database());
+  const expectedHistory = await dumpHistory(await openReleasedDatabase(1));
 
   expect(await dumpHistory(await restoreVersion1Backup())).toEqual(expectedHistory);
 });

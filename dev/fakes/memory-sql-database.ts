@@ -1,8 +1,8 @@
+import { createStatementCache, type PreparedStatement } from "@/lib/database/statement-cache";
+import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
 import type { Database, SqlJsStatic, Statement } from "sql.js";
 
 import { assertDiskSpace, type FakeHardware } from "@/dev/fakes/fake-hardware";
-import { createStatementCache, type PreparedStatement } from "@/lib/database/statement-cache";
-import type { SqlDatabase, SqlValue } from "@/lib/services/sql-database";
 
 export interface MemorySqlDatabase extends SqlDatabase {
   /** Totals since creation. On a phone, each call crosses to native code and runs on another thread. */

@@ -1,4 +1,5 @@
 import { ImportError } from "@/lib/import/import-error";
+import { assertRecordLength } from "@/lib/import/limits";
 import { isPointValue, parseTrackPoints } from "@/lib/import/parsing/gpx-points";
 import { createXmlScanner } from "@/lib/import/parsing/xml-scanner";
 import type { FileParser, RecordSink } from "@/lib/import/types";
@@ -68,7 +69,9 @@ export function createGpxParser(sink: RecordSink): FileParser {
       return false;
     },
     onElement(xml) {
-      if (openPoint) openPoint.xml += xml;
+      if (openPoint === null) return;
+      openPoint.xml += xml;
+      assertRecordLength(openPoint.xml.length);
     },
     onEndTag(depth) {
       if (depth !== openPoint?.depth) return;

@@ -19,7 +19,7 @@ interface XmlHandlers {
   /** Returns true to receive the element in `onElement`. Its descendants are then not reported. */
   onStartTag(localName: string, depth: number, tagXml: string): boolean;
   onElement(xml: string): void;
-  /** Called for each element that `onStartTag` declined. */
+  /** Called at the end of each element that `onStartTag` declined. */
   onEndTag(depth: number): void;
 }
 

@@ -1,4 +1,5 @@
 import { formatGpxDocument } from "@/dev/simulation/import-samples";
+import { MAX_RECORD_LENGTH } from "@/lib/import/limits";
 import { generateTrack, getMarchTime, importIntoEmptyApp } from "@/tests/support/import-fixture";
 import {
   createRuntimeFixture,
@@ -124,6 +125,14 @@ test("a track without times is skipped as incomplete", async () => {
   const { summary } = await importIntoEmptyApp(WALK_GPX.replace("<trk>", `${untimedTrack}<trk>`));
 
   expect(summary).toMatchObject({ addedCount: 1, skippedCounts: { incomplete: 1 } });
+});
+
+test("a point with endless values is refused as too large", async () => {
+  const values = "<ele>1</ele>".repeat(MAX_RECORD_LENGTH / 10);
+
+  await expect(
+    importIntoEmptyApp(WALK_GPX.replace("<ele>", `${values}<ele>`)),
+  ).rejects.toMatchObject({ reason: "recordTooLarge" });
 });
 
 test("a repeated track is skipped as a duplicate", async () => {

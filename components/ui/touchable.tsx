@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type PressableProps } from "react-native";
+import type { PressableProps } from "react-native";
 
 import { mergeClassNames } from "@/components/ui/class-names";
 import { AppPressable } from "@/components/ui/inert-controls";

@@ -58,6 +58,10 @@ export function setTripEndPlace(
   return updateRow(database, "trips", tripId, { endPlaceId });
 }
 
+export async function unlinkArrivingTrip(database: SqlDatabase, stayId: string): Promise<void> {
+  await database.runStatement("UPDATE trips SET toStayId = NULL WHERE toStayId = ?", [stayId]);
+}
+
 /** Includes hidden trips. */
 export async function listTripsInRange(
   database: SqlDatabase,

@@ -4,7 +4,7 @@ import { findActiveLine, findLatestLine, saveLine } from "@/lib/database/line-re
 import { listLinePauses, replacePauses } from "@/lib/database/pause-repository";
 import { deletePlaceIfUnused, findContainingPlace } from "@/lib/database/place-repository";
 import { deleteStay, findOpenStay, saveDetectedStay } from "@/lib/database/stay-repository";
-import { findLastTrip, setTripEndPlace } from "@/lib/database/trip-repository";
+import { findLastTrip, setTripEndPlace, unlinkArrivingTrip } from "@/lib/database/trip-repository";
 import type { Line } from "@/lib/domain/types";
 import { MIN_STAY_DURATION_MS } from "@/lib/segmentation/thresholds";
 import type { KeyValueStore } from "@/lib/services/key-value-store";
@@ -23,6 +23,8 @@ async function completeOpenStay(
   if (endedAt - stay.arrivedAt >= MIN_STAY_DURATION_MS || stay.note !== null || stay.hidden) {
     await saveDetectedStay(transaction, { ...stay, leftAt: Math.max(endedAt, stay.arrivedAt) });
   } else {
+    // A restore runs this with foreign keys off.
+    await unlinkArrivingTrip(transaction, stay.id);
     await deleteStay(transaction, stay.id);
     await deletePlaceIfUnused(transaction, stay.placeId);
   }

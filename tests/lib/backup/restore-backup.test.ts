@@ -2,6 +2,7 @@ import { ROW_SCHEMAS } from "@/lib/backup/backup-format";
 import { FIX_TUPLE_COLUMNS } from "@/lib/database/fix-pages";
 import { HISTORY_TABLES, RECORD_TABLES } from "@/lib/database/history-tables";
 import { findInterruptedLine } from "@/lib/recording/interrupted-line";
+import { MINUTE_MS } from "@/lib/time/durations";
 import {
   createErrandFixture,
   dumpHistory,
@@ -159,6 +160,20 @@ describe("a backup made during a recording", () => {
 
     expect(await target.countRows("lines WHERE state = 'ended'")).toBe(2);
     expect(await target.countRows("stays WHERE leftAt IS NOT NULL")).toBe(3);
+  });
+
+  test("restores no reference to a stay that no fix had confirmed", async () => {
+    const source = await createRuntimeFixture();
+    await source.runtime.recorder.startLine();
+    await source.playLegs(travelTo("walk", 400));
+    source.device.clock.setNowMs(source.device.clock.getNowMs() + 10 * MINUTE_MS);
+    await source.runtime.recorder.processFixes([]);
+    expect(await source.countRows("stays")).toBe(1);
+
+    const target = await restoreOnNewDevice(source);
+
+    expect(await target.countRows("stays")).toBe(0);
+    expect(await target.queryRows("PRAGMA foreign_key_check")).toEqual([]);
   });
 
   test("does not make Today report an interrupted recording", async () => {

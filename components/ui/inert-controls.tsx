@@ -9,12 +9,12 @@ export const IsInertContext = createContext(false);
 
 export function AppPressable(props: PressableProps): ReactElement {
   const isInert = useContext(IsInertContext);
-  // eslint-disable-next-line no-restricted-syntax
+  // eslint-disable-next-line no-restricted-syntax -- This is the wrapper that the rule requires.
   return <Pressable {...props} {...(isInert && INERT_PRESSABLE_PROPS)} />;
 }
 
 export function AppTextInput(props: TextInputProps): ReactElement {
   const isInert = useContext(IsInertContext);
-  // eslint-disable-next-line no-restricted-syntax
+  // eslint-disable-next-line no-restricted-syntax -- This is the wrapper that the rule requires.
   return <TextInput {...props} {...(isInert && INERT_INPUT_PROPS)} />;
 }
